@@ -1,0 +1,1 @@
+"""Alert settings, the outbox, digests and push delivery."""

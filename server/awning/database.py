@@ -1,0 +1,50 @@
+"""The declarative base and the engine."""
+
+from datetime import datetime
+from enum import Enum as PythonEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from awning.config import DatabaseSettings
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        PythonEnum: Enum(
+            PythonEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def build_database_url(settings: DatabaseSettings) -> URL:
+    """Return `database_url` with the psycopg driver."""
+    return make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        build_database_url(settings),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Statement parameters include coordinates and search text, which must not be logged.
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC"},
+    )

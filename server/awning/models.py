@@ -1,0 +1,11 @@
+"""Imports every model, so that `Base.metadata` describes the whole schema."""
+
+import awning.alerts.models
+import awning.areas.models
+import awning.openings.models
+import awning.places.models
+import awning.plans.models
+import awning.sync_sets.models  # noqa: F401
+from awning.database import Base
+
+metadata = Base.metadata

@@ -1,0 +1,1 @@
+"""Place events matched to areas, and the feed that lists them."""

@@ -1,0 +1,1 @@
+"""Classification of OpenStreetMap elements and detection of place events."""

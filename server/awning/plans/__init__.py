@@ -1,0 +1,1 @@
+"""Entitlements, plan expiry and area limits."""

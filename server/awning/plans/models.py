@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class Plan(StrEnum):
+    FREE = "free"
+    PRO = "pro"
+    PREMIUM = "premium"

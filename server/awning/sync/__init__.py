@@ -1,0 +1,1 @@
+"""The endpoint that applies queued writes and returns a sync set's state."""

@@ -1,0 +1,1 @@
+"""Sync sets, their devices and authentication."""

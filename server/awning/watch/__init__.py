@@ -1,0 +1,1 @@
+"""Polling of Overpass for the grid cells that areas touch."""

@@ -1,0 +1,1 @@
+"""Development entry point and stand-ins. Not part of a deployment."""
