@@ -1,0 +1,16 @@
+import {ActivityIndicator} from 'react-native';
+
+import {useColors, type ColorName} from '../theme/colors';
+
+interface Props {
+  label?: string;
+  color?: ColorName;
+}
+
+export function Spinner({
+  label = 'Loading',
+  color = 'foregroundSecondary',
+}: Props) {
+  const colors = useColors();
+  return <ActivityIndicator aria-label={label} color={colors[color]} />;
+}

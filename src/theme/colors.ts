@@ -1,0 +1,29 @@
+import {useColorScheme, type ViewStyle} from 'react-native';
+
+import tokens from './tokens.json';
+
+export type Colors = typeof tokens.light;
+export type ColorName = keyof Colors;
+
+const TINT_OPACITY = 0.14;
+const TINT_BORDER_OPACITY = 0.35;
+
+/** Returns the current scheme's colours, for props that take no class name. */
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? tokens.dark : tokens.light;
+}
+
+/** Appends `opacity`, from 0 to 1, to a `#RRGGBB` colour. */
+export function applyOpacity(hexColor: string, opacity: number): string {
+  const alpha = Math.round(opacity * 255);
+  return hexColor + alpha.toString(16).padStart(2, '0');
+}
+
+/** Returns the background and border of a surface tinted with `color`. */
+export function useTintStyle(color: ColorName): ViewStyle {
+  const hexColor = useColors()[color];
+  return {
+    backgroundColor: applyOpacity(hexColor, TINT_OPACITY),
+    borderColor: applyOpacity(hexColor, TINT_BORDER_OPACITY),
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  isSameYear,
+  parse,
+} from 'date-fns';
+
+/** An ISO 8601 timestamp, epoch milliseconds or a `Date`. Shown in the phone's time zone. */
+export type Instant = string | number | Date;
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+/** Returns "just now", "5 min ago", "3 h ago" or "2 d ago". */
+export function formatRelativeTime(instant: Instant, now: Instant): string {
+  const minutes = differenceInMinutes(now, instant);
+  if (minutes < 1) {
+    return 'just now';
+  }
+  if (minutes < MINUTES_PER_HOUR) {
+    return `${minutes} min ago`;
+  }
+  if (minutes < MINUTES_PER_DAY) {
+    return `${Math.floor(minutes / MINUTES_PER_HOUR)} h ago`;
+  }
+  return `${Math.floor(minutes / MINUTES_PER_DAY)} d ago`;
+}
+
+/** Returns "10 Feb", with the year unless it is the current one. */
+export function formatDate(instant: Instant, now: Instant): string {
+  return format(instant, isSameYear(instant, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns "Sat 23 Jan", with the year unless it is the current one. */
+export function formatWeekdayDate(instant: Instant, now: Instant): string {
+  return `${format(instant, 'EEE')} ${formatDate(instant, now)}`;
+}
+
+/** Returns "Today", "Yesterday" or "Sat 23 Jan". */
+export function formatDay(instant: Instant, now: Instant): string {
+  const daysAgo = differenceInCalendarDays(now, instant);
+  if (daysAgo <= 0) {
+    return 'Today';
+  }
+  return daysAgo === 1 ? 'Yesterday' : formatWeekdayDate(instant, now);
+}
+
+/** Returns "14:05" or "2:05 PM". */
+export function formatTime(instant: Instant, is24Hour: boolean): string {
+  return format(instant, is24Hour ? 'HH:mm' : 'h:mm a');
+}
+
+/** Formats an `HH:mm` wall-clock time like `formatTime`. */
+export function formatLocalTime(localTime: string, is24Hour: boolean): string {
+  // The epoch has no daylight-saving change that could skip `localTime`.
+  return formatTime(parse(localTime, 'HH:mm', 0), is24Hour);
+}
