@@ -2,6 +2,7 @@
 
 import awning.alerts.models
 import awning.areas.models
+import awning.health.models
 import awning.openings.models
 import awning.places.models
 import awning.plans.models

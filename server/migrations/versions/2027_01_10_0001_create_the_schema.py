@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "heartbeats",
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("role", name=op.f("pk_heartbeats")),
+    )
+    op.create_table(
         "places",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=True),
@@ -64,6 +70,30 @@ def upgrade() -> None:
         op.f("ix_sync_sets_plan_expires_at"), "sync_sets", ["plan_expires_at"], unique=False
     )
     op.create_table(
+        "alert_settings",
+        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "realtime", "daily", "monthly", name="deliverymode", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("digest_time", sa.Time(), nullable=False),
+        sa.Column("preopening", sa.Boolean(), nullable=False),
+        sa.Column("quiet_enabled", sa.Boolean(), nullable=False),
+        sa.Column("quiet_start", sa.Time(), nullable=False),
+        sa.Column("quiet_end", sa.Time(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sync_set_id"],
+            ["sync_sets.id"],
+            name=op.f("fk_alert_settings_sync_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("sync_set_id", name=op.f("pk_alert_settings")),
+    )
+    op.create_table(
         "areas",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("sync_set_id", sa.Text(), nullable=False),
@@ -108,6 +138,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_sync_set_id"), "devices", ["sync_set_id"], unique=False)
     op.create_table(
+        "entitlements",
+        sa.Column("subscription_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("free", "pro", "premium", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sync_set_id"],
+            ["sync_sets.id"],
+            name=op.f("fk_entitlements_sync_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("subscription_id", name=op.f("pk_entitlements")),
+    )
+    op.create_index(
+        op.f("ix_entitlements_sync_set_id"), "entitlements", ["sync_set_id"], unique=False
+    )
+    op.create_table(
         "place_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("place_id", sa.Text(), nullable=False),
@@ -119,6 +171,111 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_place_events")),
     )
     op.create_index(op.f("ix_place_events_place_id"), "place_events", ["place_id"], unique=False)
+    op.create_table(
+        "pushes",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "opening",
+                "heads_up",
+                "digest",
+                "test",
+                name="pushkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.BigInteger(), nullable=True),
+        sa.Column("is_silent", sa.Boolean(), nullable=False),
+        sa.Column("place_count", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sync_set_id"],
+            ["sync_sets.id"],
+            name=op.f("fk_pushes_sync_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pushes")),
+    )
+    op.create_index(op.f("ix_pushes_sent_at"), "pushes", ["sent_at"], unique=False)
+    op.create_index(
+        op.f("ix_pushes_sync_set_id_sequence_number"),
+        "pushes",
+        ["sync_set_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "alerts",
+        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("heads_up", "open", name="alertkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_digest_only", sa.Boolean(), nullable=False),
+        sa.Column("is_silent", sa.Boolean(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "realtime", "daily", "monthly", name="deliverymode", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["place_events.id"], name=op.f("fk_alerts_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["push_id"], ["pushes.id"], name=op.f("fk_alerts_push_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sync_set_id"],
+            ["sync_sets.id"],
+            name=op.f("fk_alerts_sync_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("sync_set_id", "event_id", "kind", name=op.f("pk_alerts")),
+    )
+    op.create_index(
+        op.f("ix_alerts_due_at"),
+        "alerts",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_alerts_event_id"), "alerts", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_alerts_push_id"),
+        "alerts",
+        ["push_id"],
+        unique=False,
+        postgresql_where=sa.text("push_id IS NOT NULL"),
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("push_id", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_deliveries_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["push_id"], ["pushes.id"], name=op.f("fk_deliveries_push_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("push_id", "device_id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(op.f("ix_deliveries_device_id"), "deliveries", ["device_id"], unique=False)
+    op.create_index(op.f("ix_deliveries_due_at"), "deliveries", ["due_at"], unique=False)
     op.create_table(
         "openings",
         sa.Column("area_id", sa.Text(), nullable=False),
@@ -185,20 +342,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sync_set_id", "event_id", name=op.f("pk_place_flags")),
     )
     op.create_index(op.f("ix_place_flags_event_id"), "place_flags", ["event_id"], unique=False)
+    op.create_table(
+        "unnamed_events",
+        sa.Column("event_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["place_events.id"],
+            name=op.f("fk_unnamed_events_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_unnamed_events")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("unnamed_events")
     op.drop_index(op.f("ix_place_flags_event_id"), table_name="place_flags")
     op.drop_table("place_flags")
     op.drop_index(op.f("ix_openings_sync_set_id_debut_at_event_id"), table_name="openings")
     op.drop_index(op.f("ix_openings_event_id"), table_name="openings")
     op.drop_table("openings")
+    op.drop_index(op.f("ix_deliveries_due_at"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_device_id"), table_name="deliveries")
+    op.drop_table("deliveries")
+    op.drop_index(
+        op.f("ix_alerts_push_id"),
+        table_name="alerts",
+        postgresql_where=sa.text("push_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_alerts_event_id"), table_name="alerts")
+    op.drop_index(
+        op.f("ix_alerts_due_at"),
+        table_name="alerts",
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.drop_table("alerts")
+    op.drop_index(op.f("ix_pushes_sync_set_id_sequence_number"), table_name="pushes")
+    op.drop_index(op.f("ix_pushes_sent_at"), table_name="pushes")
+    op.drop_table("pushes")
     op.drop_index(op.f("ix_place_events_place_id"), table_name="place_events")
     op.drop_table("place_events")
+    op.drop_index(op.f("ix_entitlements_sync_set_id"), table_name="entitlements")
+    op.drop_table("entitlements")
     op.drop_index(op.f("ix_devices_sync_set_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_areas_sync_set_id"), table_name="areas")
     op.drop_table("areas")
+    op.drop_table("alert_settings")
     op.drop_index(op.f("ix_sync_sets_plan_expires_at"), table_name="sync_sets")
     op.drop_table("sync_sets")
     op.drop_table("places")
+    op.drop_table("heartbeats")

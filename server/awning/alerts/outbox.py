@@ -1,0 +1,141 @@
+"""Writes alerts and keeps their due times current."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from functools import cache
+from typing import Any
+
+from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from awning.alerts.models import Alert, AlertKind, AlertSettings, DeliveryMode, UnnamedEvent
+from awning.alerts.schedule import AlertSchedule, get_due_time
+from awning.bulk import build_bulk_insert, build_recordset, is_any_of
+from awning.context import Context
+from awning.places.models import Place, PlaceEvent
+from awning.sync_sets.models import SyncSet
+from awning.wakeups import WakeableJob, wake_job
+
+
+@dataclass(frozen=True, slots=True)
+class AlertRequest:
+    sync_set_id: str
+    event_id: int
+    kind: AlertKind
+    is_digest_only: bool = False
+    is_silent: bool = False
+
+
+async def load_schedules(
+    session: AsyncSession, sync_set_ids: Collection[str]
+) -> dict[str, AlertSchedule]:
+    rows = await session.execute(
+        select(
+            SyncSet.id,
+            SyncSet.plan,
+            SyncSet.timezone,
+            AlertSettings.mode,
+            AlertSettings.digest_time,
+            AlertSettings.preopening,
+            AlertSettings.quiet_enabled,
+            AlertSettings.quiet_start,
+            AlertSettings.quiet_end,
+        )
+        .join(AlertSettings)
+        .where(is_any_of(SyncSet.id, sync_set_ids))
+    )
+    return {sync_set_id: AlertSchedule(*values) for sync_set_id, *values in rows}
+
+
+async def enqueue_alerts(
+    session: AsyncSession, requests: Sequence[AlertRequest], now: datetime
+) -> None:
+    """Write one alert for each request whose sync set, event and kind have none yet."""
+    if not requests:
+        return
+    schedules = await load_schedules(session, {request.sync_set_id for request in requests})
+    # Most sync sets have equal schedules.
+    get_cached_due_time = cache(get_due_time)
+    rows = []
+    for request in requests:
+        schedule = schedules[request.sync_set_id]
+        mode = schedule.effective_mode
+        due_at = get_cached_due_time(now, mode, schedule, is_digest_only=request.is_digest_only)
+        rows.append(
+            {
+                "sync_set_id": request.sync_set_id,
+                "event_id": request.event_id,
+                "kind": request.kind,
+                "is_digest_only": request.is_digest_only,
+                "is_silent": request.is_silent,
+                "mode": mode,
+                "due_at": due_at,
+                "created_at": now,
+            }
+        )
+    await session.execute(build_bulk_insert(Alert, rows).on_conflict_do_nothing())
+    await wake_job(session, WakeableJob.CREATE_PUSHES)
+
+
+async def update_alerts(session: AsyncSession, rows: Sequence[dict[str, Any]]) -> None:
+    """Write the columns in `rows` to the pending alerts that their primary keys identify."""
+    if not rows:
+        return
+    recordset = build_recordset(Alert, rows)
+    key_columns = Alert.__table__.primary_key
+    key_names = {column.name for column in key_columns}
+    await session.execute(
+        update(Alert)
+        .where(*(column == recordset.c[column.name] for column in key_columns))
+        .where(Alert.push_id.is_(None))
+        .values({name: recordset.c[name] for name in rows[0] if name not in key_names})
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def reschedule_alerts(
+    session: AsyncSession, condition: ColumnElement[bool], now: datetime
+) -> None:
+    """Recompute when the pending alerts that match `condition` are due."""
+    query = select(
+        Alert.sync_set_id,
+        Alert.event_id,
+        Alert.kind,
+        Alert.is_digest_only,
+        Alert.mode,
+        Alert.due_at,
+    ).where(condition, Alert.push_id.is_(None))
+    alerts = (await session.execute(query)).all()
+    if not alerts:
+        return
+    schedules = await load_schedules(session, {alert.sync_set_id for alert in alerts})
+    rows = []
+    for sync_set_id, event_id, kind, is_digest_only, previous_mode, previous_due_at in alerts:
+        schedule = schedules[sync_set_id]
+        mode = schedule.effective_mode
+        if mode is DeliveryMode.REALTIME and previous_due_at is not None:
+            # A pending digest stays a digest, so a switch to real-time pushes no backlog.
+            mode = previous_mode
+        if mode is previous_mode and previous_due_at is not None and previous_due_at <= now:
+            # An overdue digest must not slip to the next period.
+            continue
+        due_at = get_due_time(now, mode, schedule, is_digest_only=is_digest_only)
+        key = {"sync_set_id": sync_set_id, "event_id": event_id, "kind": kind}
+        rows.append(key | {"mode": mode, "due_at": due_at})
+    await update_alerts(session, rows)
+    await wake_job(session, WakeableJob.CREATE_PUSHES)
+
+
+async def release_named_alerts(context: Context) -> None:
+    """Schedule the alerts of places that have gained a name."""
+    async with context.session_factory.begin() as session:
+        result = await session.scalars(
+            delete(UnnamedEvent)
+            .where(UnnamedEvent.event_id == PlaceEvent.id, PlaceEvent.place_id == Place.id)
+            .where(Place.name.is_not(None))
+            .returning(UnnamedEvent.event_id)
+        )
+        if event_ids := result.all():
+            now = context.services.clock.now()
+            await reschedule_alerts(session, is_any_of(Alert.event_id, event_ids), now)
