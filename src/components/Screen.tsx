@@ -26,10 +26,7 @@ export function Screen({children, isFullBleed = false}: ScreenProps) {
   return (
     <View className="flex-1 bg-background" style={safeAreaStyle}>
       {/* Edge-to-edge Android does not resize the window, so it needs padding too. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={safeAreaStyle.paddingTop}
-        className="flex-1">
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
         {children}
       </KeyboardAvoidingView>
     </View>

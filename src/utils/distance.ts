@@ -1,4 +1,4 @@
-import type {Coordinates} from '../services/types';
+import type {Coordinates} from '../components/map/types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 
