@@ -4,11 +4,14 @@ from datetime import datetime
 from enum import Enum as PythonEnum
 from typing import Any, ClassVar
 
+import psycopg
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 from awning.config import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
 
 
 class Base(DeclarativeBase):
@@ -43,8 +46,23 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         build_database_url(settings),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=10,
         pool_pre_ping=True,
         # Statement parameters include coordinates and search text, which must not be logged.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+async def connect_outside_pool(settings: DatabaseSettings) -> psycopg.AsyncConnection:
+    """Open an autocommit connection for session state: LISTEN or an advisory lock."""
+    url = build_database_url(settings).set(drivername="postgresql")
+    return await psycopg.AsyncConnection.connect(
+        url.render_as_string(hide_password=False),
+        autocommit=True,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        # An idle connection notices a server that vanished only through TCP keepalives.
+        keepalives_idle=15,
+        keepalives_interval=5,
+        keepalives_count=3,
     )

@@ -1,14 +1,13 @@
 """The base class and field types of the HTTP API's schemas."""
 
 from typing import Annotated
-from zoneinfo import ZoneInfo
+from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, TypeAdapter
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f-\x9f]*$"
-
-_time_zone_adapter = TypeAdapter(ZoneInfo)
+TIME_ZONE_NAMES = frozenset(available_timezones())
 
 
 class Schema(BaseModel):
@@ -25,13 +24,11 @@ class Schema(BaseModel):
 
 
 def validate_time_zone(name: str) -> str:
-    return _time_zone_adapter.validate_python(name).key
+    if name not in TIME_ZONE_NAMES:
+        raise ValueError("expected an IANA time zone name")
+    return name
 
 
 NanoId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{21}$")]
 EventId = Annotated[int, Field(ge=1, le=2**53 - 1)]
-TimeZoneName = Annotated[
-    str,
-    StringConstraints(max_length=64, pattern=r"^[A-Za-z0-9_+/-]+$"),
-    AfterValidator(validate_time_zone),
-]
+TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]

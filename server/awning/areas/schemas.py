@@ -6,6 +6,9 @@ from pydantic import Field, StringConstraints
 from awning.places.models import Category
 from awning.schemas import NO_CONTROL_CHARACTERS, Schema
 
+MAX_NAME_LENGTH = 40
+MAX_LATITUDE = 85
+
 
 class AreaFields(Schema):
     """The fields of an area that a user edits."""
@@ -13,10 +16,13 @@ class AreaFields(Schema):
     name: Annotated[
         str,
         StringConstraints(
-            strip_whitespace=True, min_length=1, max_length=40, pattern=NO_CONTROL_CHARACTERS
+            strip_whitespace=True,
+            min_length=1,
+            max_length=MAX_NAME_LENGTH,
+            pattern=NO_CONTROL_CHARACTERS,
         ),
     ]
-    lat: float = Field(ge=-85, le=85)
+    lat: float = Field(ge=-MAX_LATITUDE, le=MAX_LATITUDE)
     lon: float = Field(ge=-180, le=180)
     radius_m: int = Field(ge=100, le=3000, multiple_of=50)
     categories: list[Category] = Field(min_length=1, max_length=len(Category))

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from nanoid import generate
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.database import Base
@@ -12,6 +12,13 @@ from awning.plans.models import Plan
 class Platform(StrEnum):
     IOS = "ios"
     ANDROID = "android"
+
+
+class RevocationReason(StrEnum):
+    """Each value is also the `ErrorCode` that the device receives."""
+
+    DEVICE_REMOVED = "device_removed"
+    SYNC_SET_DELETED = "sync_set_deleted"
 
 
 class SyncSet(Base):
@@ -30,16 +37,36 @@ class Device(Base):
     """A current member of a sync set."""
 
     __tablename__ = "devices"
+    # A push token can exceed the size limit of a B-tree entry.
+    __table_args__ = (Index(None, "push_token", postgresql_using="hash"),)
 
     id: Mapped[str] = mapped_column(primary_key=True, default=lambda: generate())
     sync_set_id: Mapped[str] = mapped_column(
         ForeignKey("sync_sets.id", ondelete="CASCADE"), index=True
     )
     token_digest: Mapped[bytes] = mapped_column(unique=True)
-    # The sync code that the device last presented. It differs from the set's after a rotation.
-    code_digest: Mapped[bytes]
     push_token: Mapped[str | None]
     platform: Mapped[Platform]
     label: Mapped[str]
     timezone: Mapped[str]
     last_seen_at: Mapped[datetime]
+
+
+class RetiredSyncCode(Base):
+    """A former code of a sync set. It is valid only with the token of a current member."""
+
+    __tablename__ = "retired_sync_codes"
+
+    sync_set_id: Mapped[str] = mapped_column(
+        ForeignKey("sync_sets.id", ondelete="CASCADE"), primary_key=True
+    )
+    code_digest: Mapped[bytes] = mapped_column(primary_key=True)
+
+
+class RevokedToken(Base):
+    """Why a device's membership ended. It never expires and does not refer to the sync set."""
+
+    __tablename__ = "revoked_tokens"
+
+    token_digest: Mapped[bytes] = mapped_column(primary_key=True)
+    reason: Mapped[RevocationReason]

@@ -1,0 +1,48 @@
+"""Reaches the sockets of every API process through PostgreSQL's NOTIFY.
+
+A notification is delivered when its transaction commits, and never if it rolls back.
+"""
+
+from collections.abc import Iterable
+
+from pydantic import BaseModel
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from awning.errors import ErrorCode
+from awning.live.schemas import ChangedMessage, Topic
+
+CHANNEL = "awning_live"
+
+_NOTIFY_STATEMENT = text(
+    "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+)
+
+
+class Notification(BaseModel):
+    """Sends `message` to the matching sockets, or closes them with `close_reason`.
+
+    Without a `device_id`, every socket of the sync set matches.
+    """
+
+    sync_set_id: str
+    device_id: str | None = None
+    message: str | None = None
+    close_reason: ErrorCode | None = None
+
+
+async def send_notifications(session: AsyncSession, notifications: Iterable[Notification]) -> None:
+    payloads = [notification.model_dump_json(exclude_none=True) for notification in notifications]
+    if payloads:
+        await session.execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "payloads": payloads})
+
+
+async def notify_changed(
+    session: AsyncSession, sync_set_ids: Iterable[str], topics: Iterable[Topic]
+) -> None:
+    """Tell the devices of `sync_set_ids` to refetch `topics`."""
+    message = ChangedMessage(topics=sorted(topics)).model_dump_json()
+    await send_notifications(
+        session,
+        (Notification(sync_set_id=set_id, message=message) for set_id in set(sync_set_ids)),
+    )
