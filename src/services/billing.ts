@@ -27,3 +27,8 @@ export const unavailableBilling: BillingService = {
   restore: rejectAsUnavailable,
   onEntitlement: () => () => {},
 };
+
+/** Classifies a rejection of `BillingService`. An unknown one counts as a refusal. */
+export function getBillingFailure(error: unknown): BillingFailure {
+  return error instanceof BillingError ? error.reason : 'refused';
+}

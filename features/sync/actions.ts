@@ -1,0 +1,28 @@
+import {createAction} from '@reduxjs/toolkit';
+
+import type {ErrorCode, Rejection, SyncState} from '../../src/api/generated';
+
+export type MembershipEndReason = Extract<
+  ErrorCode,
+  'device_removed' | 'sync_set_deleted'
+>;
+
+/** The server processed `operationIds`, and all but the `rejections` took effect. */
+export const batchSynced = createAction<{
+  state: SyncState;
+  operationIds: string[];
+  rejections: Rejection[];
+  serverTime: number;
+  clockOffsetMs: number;
+}>('sync/batchSynced');
+
+/** The device joined another sync set, so the previous set's data is void. */
+export const syncSetJoined = createAction('sync/syncSetJoined');
+
+/** All user data is cleared. The payload is null if the user asked for it on this device. */
+export const membershipEnded = createAction<MembershipEndReason | null>(
+  'sync/membershipEnded',
+);
+
+/** Asks the scheduler to sync now, and to retry if that fails. */
+export const syncRequested = createAction('sync/syncRequested');
