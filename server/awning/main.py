@@ -13,9 +13,11 @@ from awning.context import Services, open_context
 from awning.error_handlers import add_error_handlers
 from awning.errors import ErrorResponse
 from awning.geocoding.router import router as geocoding_router
+from awning.health.router import router as health_router
 from awning.live.hub import open_live_hub
 from awning.live.router import router as live_router
 from awning.openings.router import router as feed_router
+from awning.places.router import router as places_router
 from awning.plans.router import router as plans_router
 from awning.production import create_production_services
 from awning.sync.router import router as sync_router
@@ -28,10 +30,12 @@ api_router = APIRouter(
 api_router.include_router(sync_sets_router)
 api_router.include_router(sync_router)
 api_router.include_router(feed_router)
+api_router.include_router(places_router)
 api_router.include_router(geocoding_router)
 api_router.include_router(live_router)
 api_router.include_router(pushes_router)
 api_router.include_router(plans_router)
+api_router.include_router(health_router)
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:

@@ -3,16 +3,14 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import and_, delete, func, or_, select, update
+from sqlalchemy import and_, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.areas.models import Area
 from awning.areas.schemas import AreaFields
 from awning.config import Settings
 from awning.errors import ApiError, ErrorCode
-from awning.geo import build_distance_m
 from awning.openings.models import Opening
-from awning.places.models import Place, PlaceEvent
 from awning.plans.service import apply_area_limit
 from awning.rate_limits.limits import build_area_move_limit
 from awning.rate_limits.service import Usage, get_usage, record_usage
@@ -31,15 +29,17 @@ class AreaEditor:
         self._sync_set_id = sync_set_id
         self._areas = {area.id: area for area in areas if area.sync_set_id == sync_set_id}
         self._foreign_ids = {area.id for area in areas} - self._areas.keys()
+        self._initial_active_count = sum(
+            area.deleted_at is None and not area.paused for area in self._areas.values()
+        )
         self._move_usage = move_usage
         self._move_count = 0
         self._changed_ids: set[str] = set()
-        self._moved_ids: set[str] = set()
         self._deleted_ids: set[str] = set()
 
     @property
     def changes_feed(self) -> bool:
-        return bool(self._moved_ids or self._deleted_ids)
+        return bool(self._move_count or self._deleted_ids)
 
     def create_area(self, area_id: str, fields: AreaFields, updated_at: datetime) -> None:
         if area_id in self._areas:
@@ -61,14 +61,13 @@ class AreaEditor:
             return
         if area.deleted_at is not None:
             self._check_area_count(area_id)
-        elif area.paused:
+        elif self._is_paused(area):
             message = f"The area with areaId={area_id} is paused and can only be deleted"
             raise ApiError(422, ErrorCode.AREA_PAUSED, message)
         if (area.lat, area.lon, area.radius_m) != (fields.lat, fields.lon, fields.radius_m):
             if self._move_count >= self._move_usage.remaining_count:
                 raise self._move_usage.build_error()
             self._move_count += 1
-            self._moved_ids.add(area_id)
         self._assign_fields(area, fields, updated_at)
 
     def delete_area(self, area_id: str, updated_at: datetime, now: datetime) -> None:
@@ -87,11 +86,18 @@ class AreaEditor:
         await session.flush()
         if self._deleted_ids:
             await session.execute(delete(Opening).where(Opening.area_id.in_(self._deleted_ids)))
-        if self._moved_ids:
-            await update_opening_distances(session, self._moved_ids)
+        if self._move_count:
             await record_usage(session, self._move_usage.limit, now, self._move_count)
         await apply_area_limit(session, [self._sync_set_id], now)
         await update_coverage(session, self._changed_ids, now)
+
+    def _is_paused(self, area: Area) -> bool:
+        """A delete earlier in the batch resumes the oldest paused area, before `save` stores it."""
+        older_count = sum(
+            other.deleted_at is None and (other.created_at, other.id) < (area.created_at, area.id)
+            for other in self._areas.values()
+        )
+        return bool(area.paused) and older_count >= self._initial_active_count
 
     def _check_area_count(self, area_id: str) -> None:
         if sum(area.deleted_at is None for area in self._areas.values()) >= MAX_AREA_COUNT:
@@ -121,19 +127,3 @@ async def load_area_editor(
     areas = await session.scalars(select(Area).where(or_(is_undeleted, Area.id.in_(area_ids))))
     move_usage = await get_usage(session, build_area_move_limit(settings, sync_set_id), now)
     return AreaEditor(sync_set_id, areas.all(), move_usage)
-
-
-async def update_opening_distances(session: AsyncSession, area_ids: Collection[str]) -> None:
-    """Measure from each area's new centre, and drop the openings that its circle left behind."""
-    distance_m = build_distance_m(Place.lat, Place.lon, Area.lat, Area.lon)
-    conditions = (
-        Area.id.in_(area_ids),
-        Opening.area_id == Area.id,
-        Opening.event_id == PlaceEvent.id,
-        PlaceEvent.place_id == Place.id,
-    )
-    for statement in (
-        delete(Opening).where(*conditions, distance_m > Area.radius_m),
-        update(Opening).where(*conditions).values(distance_m=func.round(distance_m / 10) * 10),
-    ):
-        await session.execute(statement, execution_options={"synchronize_session": False})
