@@ -4,7 +4,17 @@ from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, TableValuedAlias, Text, any_, cast, column, func, literal
+from sqlalchemy import (
+    ColumnClause,
+    ColumnElement,
+    TableValuedAlias,
+    Text,
+    any_,
+    cast,
+    column,
+    func,
+    literal,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, Insert, insert
 from sqlalchemy.orm import QueryableAttribute
 
@@ -16,11 +26,17 @@ def is_any_of(attribute: QueryableAttribute[Any], values: Collection[Any]) -> Co
     return attribute == any_(literal(list(values), ARRAY(attribute.type)))
 
 
+def build_json_table(
+    columns: Sequence[ColumnClause[Any]], rows: Sequence[Mapping[str, Any]]
+) -> TableValuedAlias:
+    document = cast(literal(to_json(rows).decode(), Text), JSON)
+    return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
+
+
 def build_recordset(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> TableValuedAlias:
     """Return `rows`, which must not be empty, as a table with the column types of `model`."""
     columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
-    document = cast(literal(to_json(rows).decode(), Text), JSON)
-    return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
+    return build_json_table(columns, rows)
 
 
 def build_bulk_insert(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> Insert:

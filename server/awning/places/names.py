@@ -1,0 +1,79 @@
+"""Reads venue names from tags and decides whether two names denote one business."""
+
+import re
+import unicodedata
+
+from rapidfuzz import fuzz
+
+from awning.places.categories import CLOSED_PREFIXES, PLANNED_PREFIXES
+from awning.text import APOSTROPHES, normalize_text
+
+MIN_SIMILARITY_PERCENT = 80
+MIN_CONTAINED_LENGTH = 5
+
+LOCALIZED_NAME_KEY_PATTERN = re.compile(r"name:[a-z]{2,3}(?:[-_]\w+)?")
+FORMER_NAME_KEYS = ("name", *(f"{prefix}:name" for prefix in CLOSED_PREFIXES), "old_name")
+PLANNED_NAME_KEYS = tuple(f"{prefix}:name" for prefix in PLANNED_PREFIXES)
+ELISION_PATTERN = re.compile(rf"\b(?:l|d|dell|all)[{APOSTROPHES}]", re.IGNORECASE)
+
+FUNCTION_WORDS = (
+    "the a an and of at by le la les l du de des d et au aux chez der die das und zum zur am im "
+    "il lo i gli di da del della al e el los las y o os as do het en"
+)
+GENERIC_WORDS = (
+    "cafe caffe coffee kaffee cafeteria restaurant ristorante restaurante restauracja bar pub "
+    "bistro bistrot brasserie trattoria osteria pizzeria bakery bäckerei boulangerie patisserie "
+    "shop store boutique gallery galerie galleria кафе ресторан бар магазин кофейня καφέ "
+    "εστιατόριο مقهى مطعم קפה מסעדת"
+)
+IGNORED_WORDS = frozenset(normalize_text(f"{FUNCTION_WORDS} {GENERIC_WORDS}").split())
+# Generic words of scripts that put no space between words.
+UNSPACED_GENERIC_PATTERN = re.compile(
+    "咖啡[馆館店厅廳]?|餐[厅廳]|酒吧|カフェ|レストラン|喫茶店?|居酒屋|카페|식당|ร้าน|คาเฟ่"
+)
+
+
+def get_first_value(tags: dict[str, str], *keys: str) -> str | None:
+    """Return the first of the tags `keys` that is not blank, on one line."""
+    values = (" ".join(tags[key].split()) for key in keys if key in tags)
+    return next(filter(None, values), None)
+
+
+def get_localized_name_keys(tags: dict[str, str]) -> list[str]:
+    keys = filter(LOCALIZED_NAME_KEY_PATTERN.fullmatch, tags)
+    return sorted(keys, key=lambda key: (key != "name:en", key))
+
+
+def get_display_name(tags: dict[str, str]) -> str | None:
+    return get_first_value(tags, "name") or get_first_value(
+        tags, *PLANNED_NAME_KEYS, *get_localized_name_keys(tags), "brand"
+    )
+
+
+def get_distinctive_words(name: str) -> list[str]:
+    """Return the words of `name` without articles and generic words, unless nothing is left."""
+    text = normalize_text(ELISION_PATTERN.sub(" ", name))
+    words = UNSPACED_GENERIC_PATTERN.sub(" ", text).split()
+    return [word for word in words if word not in IGNORED_WORDS] or text.split() or [name]
+
+
+def get_numbers(text: str) -> set[tuple[int, ...]]:
+    """Return each run of digits, in any script, as its digit values."""
+    return {tuple(map(unicodedata.decimal, digits)) for digits in re.findall(r"\d+", text)}
+
+
+def do_names_match(first_name: str | None, second_name: str | None) -> bool:
+    """Return whether two names are spellings of one name. A missing name matches nothing."""
+    if not first_name or not second_name:
+        return False
+    first, second = get_distinctive_words(first_name), get_distinctive_words(second_name)
+    first_numbers, second_numbers = get_numbers(" ".join(first)), get_numbers(" ".join(second))
+    if not (first_numbers <= second_numbers or second_numbers <= first_numbers):
+        return False
+    shorter, longer = sorted(("".join(first), "".join(second)), key=len)
+    return (
+        set(first) <= set(second)
+        or set(second) <= set(first)
+        or (len(shorter) >= MIN_CONTAINED_LENGTH and shorter in longer)
+        or fuzz.ratio(shorter, longer) >= MIN_SIMILARITY_PERCENT
+    )
