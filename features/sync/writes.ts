@@ -17,6 +17,8 @@ type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown
   ? Omit<Union, Key>
   : never;
 
+export type Change = OmitFromEach<Operation, 'id' | 'updatedAt'>;
+
 export interface WriteStatus {
   /** `unsynced` is retried automatically; `rejected` waits for the user. */
   state: 'synced' | 'syncing' | 'unsynced' | 'rejected';
@@ -37,10 +39,7 @@ interface QueueOptions {
  * clock says, so that an edit never loses to the value that it replaced.
  */
 export const queueOperation =
-  (
-    change: OmitFromEach<Operation, 'id' | 'updatedAt'>,
-    {place, previousUpdatedAt}: QueueOptions = {},
-  ): AppThunk =>
+  (change: Change, {place, previousUpdatedAt}: QueueOptions = {}): AppThunk =>
   dispatch => {
     const updatedAt = new Date(
       Math.max(
