@@ -4,6 +4,8 @@ import {EmptyState} from './EmptyState';
 import {Screen, ScreenScrollView} from './Screen';
 
 interface Props {
+  message: string;
+  actionLabel: string;
   children: ReactNode;
 }
 
@@ -25,9 +27,9 @@ export class ErrorBoundary extends Component<Props, {hasError: boolean}> {
           <EmptyState
             icon="alert-circle-outline"
             title="Something went wrong"
-            message="Awning couldn't show this screen. Your areas and settings are safe."
+            message={this.props.message}
             action={{
-              label: 'Back to the feed',
+              label: this.props.actionLabel,
               onPress: () => this.setState({hasError: false}),
             }}
           />

@@ -12,12 +12,12 @@ export type TabParamList = {
 /** A place that has no opening in the feed, such as one that was already in an area. */
 export interface NearbyPlaceParams {
   place: PlaceView;
-  areaId: string;
+  areaId?: string;
   isComingSoon?: boolean;
 }
 
 export type RootStackParamList = {
-  Onboarding: undefined;
+  Onboarding: {hasJoined: boolean} | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PlaceDetail: {eventId: number} | NearbyPlaceParams;
   AreaEditor: {areaId?: string} | undefined;

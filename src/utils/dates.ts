@@ -2,6 +2,7 @@ import {
   differenceInCalendarDays,
   differenceInMinutes,
   format,
+  isSameDay,
   isSameYear,
   parse,
 } from 'date-fns';
@@ -55,4 +56,28 @@ export function formatTime(instant: Instant, is24Hour: boolean): string {
 export function formatLocalTime(localTime: string, is24Hour: boolean): string {
   // The epoch has no daylight-saving change that could skip `localTime`.
   return formatTime(parse(localTime, 'HH:mm', 0), is24Hour);
+}
+
+/** Returns the separator to show above a list item, if its day differs from the item before. */
+export function getDaySeparatorLabel(
+  instant: Instant,
+  previousInstant: Instant | undefined,
+  now: Instant,
+): string | undefined {
+  const label = formatDay(instant, now);
+  return previousInstant && formatDay(previousInstant, now) === label
+    ? undefined
+    : label;
+}
+
+/** Returns "14:05" for today, and "Sat 23 Jan, 14:05" for any other day. */
+export function formatDateTime(
+  instant: Instant,
+  now: Instant,
+  is24Hour: boolean,
+): string {
+  const time = formatTime(instant, is24Hour);
+  return isSameDay(instant, now)
+    ? time
+    : `${formatWeekdayDate(instant, now)}, ${time}`;
 }

@@ -1,4 +1,5 @@
 import type {IconName} from '../../components/Icon';
+import {capitalize} from '../../utils/text';
 import {parsePhone, parseWebsite, type Link} from './placeLinks';
 
 type Tags = Record<string, string>;
@@ -51,7 +52,7 @@ function formatOpeningHours(tags: Tags): string {
 
 function formatCuisine(tags: Tags): string {
   return getTagValues(tags, 'cuisine')
-    .map(value => value[0].toUpperCase() + value.slice(1).replaceAll('_', ' '))
+    .map(value => capitalize(value.replaceAll('_', ' ')))
     .join(', ');
 }
 

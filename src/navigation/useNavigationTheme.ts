@@ -1,0 +1,26 @@
+import {DefaultTheme, type Theme} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useColorScheme} from 'react-native';
+
+import {useColors} from '../theme/colors';
+
+/** Maps the tokens to the colours that show between screens during a transition. */
+export function useNavigationTheme(): Theme {
+  const isDark = useColorScheme() === 'dark';
+  const colors = useColors();
+  return useMemo(
+    () => ({
+      dark: isDark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.accentForeground,
+        background: colors.background,
+        card: colors.background,
+        text: colors.foreground,
+        border: colors.border,
+        notification: colors.danger,
+      },
+    }),
+    [colors, isDark],
+  );
+}

@@ -1,0 +1,71 @@
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {selectArea} from '../../../features/areas/areas';
+import type {PlaceEntry} from '../../../features/openings/entries';
+import {useAppSelector} from '../../../redux/hooks';
+import {Button} from '../../components/Button';
+import {AreaMap} from '../../components/map/AreaMap';
+import {BottomBar, Screen} from '../../components/Screen';
+import {useScrolledPast} from '../../hooks/useScrolledPast';
+import {useServices} from '../../services/ServicesContext';
+import {getPlaceName} from '../../utils/places';
+import {OpeningActions} from './OpeningActions';
+import {PlaceFactList} from './PlaceFactList';
+import {getMapsUrl} from './placeLinks';
+import {PlaceStats} from './PlaceStats';
+import {PlaceTitle} from './PlaceTitle';
+import {PlaceToolbar, TOOLBAR_HEIGHT} from './PlaceToolbar';
+import {useOpenUrl} from './useOpenUrl';
+
+/** The map's height below the status bar. */
+const MAP_HEIGHT = 244;
+
+export function PlaceDetail({entry}: {entry: PlaceEntry}) {
+  const {eventId, place} = entry;
+  const {device} = useServices();
+  const openUrl = useOpenUrl();
+  const insets = useSafeAreaInsets();
+  const {isScrolled, scrollProps} = useScrolledPast(
+    MAP_HEIGHT - TOOLBAR_HEIGHT,
+  );
+  const nearestArea = useAppSelector(state =>
+    selectArea(state, entry.areas[0]?.areaId),
+  );
+  const name = getPlaceName(place, {isNew: eventId !== null});
+
+  return (
+    <Screen isFullBleed>
+      <PlaceToolbar entry={entry} name={name} isOpaque={isScrolled} />
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}>
+        <View style={{height: insets.top + MAP_HEIGHT}}>
+          <AreaMap
+            label={`Map of ${name}`}
+            circle={nearestArea ?? null}
+            markers={[place]}
+            showsDistanceLines
+            insets={{top: insets.top, bottom: 0}}
+          />
+        </View>
+        <View className="gap-2.5 px-5 py-4">
+          <PlaceTitle entry={entry} name={name} />
+          <PlaceStats entry={entry} />
+          <PlaceFactList entry={entry} />
+          {eventId !== null && (
+            <OpeningActions eventId={eventId} place={place} />
+          )}
+        </View>
+      </ScrollView>
+      <BottomBar>
+        <Button
+          label="Open in maps"
+          icon="directions"
+          onPress={() => openUrl(getMapsUrl(place, name, device.platform))}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
