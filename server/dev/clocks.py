@@ -1,7 +1,7 @@
 """Clocks that tests and development tools control."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 
 @dataclass
@@ -15,3 +15,16 @@ class ManualClock:
 
     def advance(self, duration: timedelta) -> None:
         self.current_time += duration
+
+
+@dataclass
+class OffsetClock:
+    """Runs at the speed of the system clock, `offset` ahead of it."""
+
+    offset: timedelta = timedelta()
+
+    def now(self) -> datetime:
+        return datetime.now(UTC) + self.offset
+
+    def set_time(self, time: datetime) -> None:
+        self.offset = time - datetime.now(UTC)
