@@ -1,0 +1,154 @@
+import {Pressable, View} from 'react-native';
+
+import type {Area} from '../../../../features/areas/areas';
+import {
+  writeDiscarded,
+  writeRetried,
+} from '../../../../features/sync/queueSlice';
+import {syncState} from '../../../../features/sync/synchronize';
+import {useAppDispatch} from '../../../../redux/hooks';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {Divider} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {useToast} from '../../../components/Toast';
+import {CATEGORIES, CATEGORY_DETAILS} from '../../../theme/categories';
+import {describeAreaScope, describeAreaStatus} from '../areaText';
+import {AreaThumbnail} from './AreaThumbnail';
+
+const DELETE_ACTION = [{name: 'delete', label: 'Delete'}];
+
+function RetryBadge() {
+  return <Badge label="Retry" color="warning" />;
+}
+
+function AreaBadge({area}: {area: Area}) {
+  if (area.write.state === 'unsynced') {
+    // Reserves the space of the Retry button, which cannot nest in the card's own button.
+    return (
+      <View aria-hidden className="opacity-0">
+        <RetryBadge />
+      </View>
+    );
+  }
+  if (area.paused) {
+    return <Badge label="Paused" color="foregroundSecondary" />;
+  }
+  return area.recentOpeningCount > 0 ? (
+    <Badge label={`${area.recentOpeningCount} new`} color="success" />
+  ) : null;
+}
+
+function RejectedWrite({area: {name, write}}: {area: Area}) {
+  const dispatch = useAppDispatch();
+  return (
+    <View className="gap-2.5 px-3.5 pb-3.5">
+      <Text role="alert" variant="detail">
+        {write.message}
+      </Text>
+      <View className="flex-row gap-2.5">
+        <Button
+          label="Try again"
+          accessibilityLabel={`Try again to save ${name}`}
+          variant="secondary"
+          className="flex-1"
+          onPress={() => dispatch(writeRetried(write.target))}
+        />
+        <Button
+          label="Discard"
+          accessibilityLabel={`Discard the change to ${name}`}
+          variant="secondary"
+          className="flex-1"
+          onPress={() => dispatch(writeDiscarded(write.target))}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  area: Area;
+  now: number;
+  onPress(): void;
+  onDelete(): void;
+}
+
+export function AreaCard({area, now, onPress, onDelete}: Props) {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const scope = describeAreaScope(area);
+  const status = describeAreaStatus(area, now);
+  const label = [
+    area.name,
+    area.paused && 'paused',
+    scope,
+    area.recentOpeningCount > 0 && `${area.recentOpeningCount} new in 7 days`,
+    status.text,
+  ];
+
+  const retrySync = async () => {
+    dispatch(writeRetried(area.write.target));
+    if (!(await dispatch(syncState()))) {
+      showToast({
+        message: "Still can't sync. Your area is safe on this phone.",
+        isError: true,
+      });
+    }
+  };
+
+  return (
+    <Card className="overflow-hidden">
+      <Pressable
+        role="button"
+        aria-label={label.filter(Boolean).join(', ')}
+        accessibilityActions={DELETE_ACTION}
+        onAccessibilityAction={onDelete}
+        onPress={onPress}
+        onLongPress={onDelete}
+        className="px-3.5 active:bg-surface-raised">
+        <View className="flex-row items-center gap-3.5 pb-3 pt-3.5">
+          <AreaThumbnail radiusM={area.radiusM} isPaused={area.paused} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="cardTitle" numberOfLines={3}>
+              {area.name}
+            </Text>
+            <Text variant="detail" color="foregroundSecondary">
+              {scope}
+            </Text>
+          </View>
+          <AreaBadge area={area} />
+        </View>
+        <Divider />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 py-3">
+          <View className="flex-row gap-2">
+            {CATEGORIES.filter(name => area.categories.includes(name)).map(
+              category => (
+                <Icon
+                  key={category}
+                  name={CATEGORY_DETAILS[category].icon}
+                  size={17}
+                  color={area.paused ? 'foregroundSecondary' : category}
+                />
+              ),
+            )}
+          </View>
+          <Text variant="detail" color={status.color} className="shrink">
+            {status.text}
+          </Text>
+        </View>
+      </Pressable>
+      {area.write.state === 'unsynced' && (
+        <Pressable
+          role="button"
+          aria-label={`Retry syncing ${area.name}`}
+          onPress={retrySync}
+          className="absolute right-0 top-3.5 min-h-14 justify-center px-3.5 active:opacity-60">
+          <RetryBadge />
+        </Pressable>
+      )}
+      {area.write.state === 'rejected' && <RejectedWrite area={area} />}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+
+import {MAX_RADIUS_M} from '../../../../features/areas/areaForm';
+import {Icon} from '../../../components/Icon';
+import {useColors, useTintStyle} from '../../../theme/colors';
+
+const MIN_DIAMETER = 14;
+const MAX_DIAMETER = 52;
+
+interface Props {
+  radiusM: number;
+  isPaused: boolean;
+}
+
+export function AreaThumbnail({radiusM, isPaused}: Props) {
+  const borderColor = useColors().accentForeground;
+  const tintStyle = useTintStyle('accentForeground');
+  // The square root keeps small radii apart without letting large ones overflow.
+  const diameter =
+    MIN_DIAMETER +
+    (MAX_DIAMETER - MIN_DIAMETER) * Math.sqrt(radiusM / MAX_RADIUS_M);
+
+  return (
+    <View className="size-14 items-center justify-center rounded-[14px] bg-map-placeholder">
+      {isPaused ? (
+        <Icon name="lock" size={24} color="foregroundSecondary" />
+      ) : (
+        <View
+          className="items-center justify-center rounded-full border"
+          style={[tintStyle, {width: diameter, height: diameter, borderColor}]}>
+          <View className="size-[5px] rounded-full bg-accent-foreground" />
+        </View>
+      )}
+    </View>
+  );
+}
