@@ -45,8 +45,8 @@ async def list_areas(session: AsyncSession, sync_set_id: str) -> list[Area]:
 
 
 async def get_area_center(session: AsyncSession, area_name: str | None) -> tuple[float, float]:
-    """Return the centre of the current set's area `area_name`, by default of its newest."""
-    for area in reversed(await list_areas(session, await get_current_sync_set_id(session))):
+    """Return the centre of the current set's area `area_name`, by default of its first."""
+    for area in await list_areas(session, await get_current_sync_set_id(session)):
         if area_name in (None, area.name):
             return area.lat, area.lon
     raise ApiError(404, ErrorCode.AREA_NOT_FOUND, f"No area matches areaName={area_name}")

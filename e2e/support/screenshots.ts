@@ -1,0 +1,64 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, type Page} from '@playwright/test';
+
+export const PHONE_VIEWPORT = {width: 390, height: 844};
+const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
+
+const OUTPUT_DIRECTORY = 'artifacts/screenshots';
+const BANNERS_SELECTOR = '.system-banners';
+
+/** Waits for fonts, transitions and the renders that follow a layout change. */
+async function waitForStableLayout(page: Page) {
+  await page.evaluate(async () => {
+    const waitForFrame = () => new Promise(requestAnimationFrame);
+    await document.fonts.ready;
+    let previousMarkup;
+    while (previousMarkup !== document.body.innerHTML) {
+      previousMarkup = document.body.innerHTML;
+      await waitForFrame();
+      await Promise.allSettled(
+        document
+          .getAnimations()
+          .filter(animation => animation instanceof CSSTransition)
+          .map(animation => animation.finished),
+      );
+      await waitForFrame();
+      await waitForFrame();
+    }
+  });
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .exclude(BANNERS_SELECTOR)
+    // The default mode opens a second page to merge the results of frames.
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) =>
+      nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`),
+    );
+}
+
+/**
+ * Writes `<name>-<scheme>-<width>.png` for both schemes and phone sizes, without notification
+ * banners. A serious axe-core violation fails the test after its remaining captures.
+ */
+export async function captureState(page: Page, name: string): Promise<void> {
+  // The last combination is the one that tests start with.
+  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({colorScheme});
+      await waitForStableLayout(page);
+      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${fileName}`,
+        style: `${BANNERS_SELECTOR} {visibility: hidden}`,
+      });
+      expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
+    }
+  }
+}
