@@ -1,9 +1,9 @@
 """Settings, read from environment variables."""
 
-from ipaddress import IPv4Address, IPv6Address
+from ipaddress import IPv4Address
 from typing import Annotated, Literal
 
-from pydantic import BeforeValidator, Field, HttpUrl, PostgresDsn, SecretStr
+from pydantic import BeforeValidator, Field, HttpUrl, IPvAnyAddress, PostgresDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -38,9 +38,9 @@ class Settings(DatabaseSettings):
 
     push_timeout_seconds: float = Field(default=5, gt=0)
 
-    api_host: IPv4Address | IPv6Address = IPv4Address("127.0.0.1")
+    api_host: IPvAnyAddress = IPv4Address("127.0.0.1")
     api_port: int = Field(default=8000, ge=1, le=65535)
-    metrics_host: IPv4Address | IPv6Address = IPv4Address("127.0.0.1")
+    metrics_host: IPvAnyAddress = IPv4Address("127.0.0.1")
     metrics_port: int | None = Field(default=None, ge=1, le=65535)
     log_level: Annotated[
         Literal["DEBUG", "INFO", "WARNING", "ERROR"], BeforeValidator(str.upper)

@@ -3,11 +3,10 @@
 import asyncio
 from collections.abc import Callable
 
-import psycopg
 import structlog
 
 from awning.config import DatabaseSettings
-from awning.database import CONNECT_TIMEOUT_SECONDS, build_database_url
+from awning.database import connect_outside_pool
 
 RECONNECT_DELAY_SECONDS = 0.5
 
@@ -24,18 +23,9 @@ async def listen_to_channel(
 
     Notifications sent while `on_connection_change` last reported False are lost.
     """
-    url = build_database_url(settings).set(drivername="postgresql")
     while True:
         try:
-            async with await psycopg.AsyncConnection.connect(
-                url.render_as_string(hide_password=False),
-                autocommit=True,
-                connect_timeout=CONNECT_TIMEOUT_SECONDS,
-                # An idle connection detects an unreachable server only through TCP keepalives.
-                keepalives_idle=15,
-                keepalives_interval=5,
-                keepalives_count=3,
-            ) as connection:
+            async with await connect_outside_pool(settings) as connection:
                 await connection.execute(f"LISTEN {channel}")
                 if on_connection_change:
                     on_connection_change(True)

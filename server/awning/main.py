@@ -1,4 +1,4 @@
-"""The API. Run it with `uvicorn --factory awning.main:create_production_app`."""
+"""The API as an ASGI application. `python -m awning api` serves it."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -20,6 +20,7 @@ from awning.openings.router import router as feed_router
 from awning.places.router import router as places_router
 from awning.plans.router import router as plans_router
 from awning.production import create_production_services
+from awning.request_log import RequestLogMiddleware
 from awning.sync.router import router as sync_router
 from awning.sync_sets.router import router as sync_sets_router
 
@@ -55,6 +56,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     return app
 
 
-def create_production_app() -> FastAPI:
-    settings = Settings()
-    return create_app(settings, create_production_services(settings))
+def create_production_app(settings: Settings) -> FastAPI:
+    app = create_app(settings, create_production_services(settings))
+    app.add_middleware(RequestLogMiddleware)
+    return app

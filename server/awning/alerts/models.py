@@ -67,7 +67,7 @@ class Alert(Base):
     mode: Mapped[DeliveryMode]
     due_at: Mapped[datetime | None]
     push_id: Mapped[str | None] = mapped_column(ForeignKey("pushes.id", ondelete="CASCADE"))
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class UnnamedEvent(Base):

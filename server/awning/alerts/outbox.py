@@ -6,7 +6,7 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, TableValuedAlias, and_, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.models import Alert, AlertKind, AlertSettings, DeliveryMode, UnnamedEvent
@@ -78,20 +78,31 @@ async def enqueue_alerts(
     await wake_job(session, WakeableJob.CREATE_PUSHES)
 
 
+def match_pending_alerts(recordset: TableValuedAlias) -> ColumnElement[bool]:
+    key_conditions = (column == recordset.c[column.name] for column in Alert.__table__.primary_key)
+    return and_(Alert.push_id.is_(None), *key_conditions)
+
+
 async def update_alerts(session: AsyncSession, rows: Sequence[dict[str, Any]]) -> None:
-    """Write the columns in `rows` to the pending alerts that their primary keys identify."""
-    if not rows:
-        return
-    recordset = build_recordset(Alert, rows)
-    key_columns = Alert.__table__.primary_key
-    key_names = {column.name for column in key_columns}
-    await session.execute(
-        update(Alert)
-        .where(*(column == recordset.c[column.name] for column in key_columns))
-        .where(Alert.push_id.is_(None))
-        .values({name: recordset.c[name] for name in rows[0] if name not in key_names})
-        .execution_options(synchronize_session=False)
-    )
+    """Write the other columns of `rows` to the pending alerts that their keys identify."""
+    if rows:
+        recordset = build_recordset(Alert, rows)
+        names = [name for name in rows[0] if not Alert.__table__.c[name].primary_key]
+        await session.execute(
+            update(Alert)
+            .where(match_pending_alerts(recordset))
+            .values({name: recordset.c[name] for name in names})
+            .execution_options(synchronize_session=False)
+        )
+
+
+async def delete_alerts(session: AsyncSession, keys: Sequence[dict[str, Any]]) -> None:
+    if keys:
+        await session.execute(
+            delete(Alert)
+            .where(match_pending_alerts(build_recordset(Alert, keys)))
+            .execution_options(synchronize_session=False)
+        )
 
 
 async def reschedule_alerts(
