@@ -21,6 +21,8 @@ interface Props {
   onPress?(): void;
   /** `link` for a row that leaves the app. */
   role?: 'button' | 'link';
+  /** Replaces the row's texts for screen readers. */
+  accessibilityLabel?: string;
   isDisabled?: boolean;
 }
 
@@ -33,6 +35,7 @@ export function ListRow({
   trailing,
   onPress,
   role = 'button',
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
   isDisabled = false,
 }: Props) {
   const content = (
@@ -65,7 +68,7 @@ export function ListRow({
   return (
     <Pressable
       role={role}
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={`${ROW_CLASSES} active:opacity-60`}>

@@ -16,7 +16,7 @@ export function AppNavigation() {
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [hasTabs, setHasTabs] = useState(false);
   const updateHasTabs = () =>
-    setHasTabs(navigation.getRootState().routeNames.includes('Tabs'));
+    setHasTabs(navigation.getRootState()?.routeNames.includes('Tabs') ?? false);
 
   // Outside the error boundary, so that recovering does not reopen the link that failed.
   useIncomingLinks(navigation, hasTabs);
