@@ -2,8 +2,7 @@ import {nanoid} from 'nanoid';
 
 import {FREE_PLAN_STATUS} from '../features/plans/planStatus';
 import {DEFAULT_PREFERENCES} from '../features/settings/preferences';
-import type {QueueEntry} from '../features/sync/queueSlice';
-import type {Change} from '../features/sync/writes';
+import type {Change, QueueEntry} from '../features/sync/queueSlice';
 import type {
   AlertPreferences,
   AlertSettingsView,

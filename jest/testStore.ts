@@ -10,12 +10,18 @@ import {
   type SessionState,
 } from '../features/sync/sessionSlice';
 import {startBackgroundTasks} from '../redux/backgroundTasks';
-import {selectRecords} from '../redux/persistence';
+import {persistState, selectRecords} from '../redux/persistence';
 import {type RecordName, writeRecord} from '../redux/records';
-import {type AppStore, createStore, type RootState} from '../redux/store';
+import {
+  type AppStore,
+  createStore,
+  loadStore,
+  type RootState,
+} from '../redux/store';
 import type {SyncState} from '../src/api/generated';
 import {buildSyncState, DEVICE_TOKEN, NOW, SYNC_CODE} from './builders';
 import {ScriptedServer} from './ScriptedServer';
+import {setSyncReplies} from './syncReplies';
 import {createTestServices} from './testServices';
 
 /** By default: an onboarded, online device on Free, with no areas and an empty feed. */
@@ -46,7 +52,11 @@ function buildState(state: TestState): Omit<RootState, 'api' | 'purchases'> {
   const snapshot =
     state.snapshot === null ? null : buildSyncState(state.snapshot);
   return {
-    server: {snapshot, clockOffsetMs: 0},
+    server: {
+      snapshot,
+      syncedAt: snapshot ? Date.parse(NOW) : 0,
+      clockOffsetMs: 0,
+    },
     queue: state.queue ?? [],
     savedPlaces: state.savedPlaces ?? [],
     feed: {
@@ -114,6 +124,28 @@ export async function createStoredContext(
 }
 
 /** Starts the store's background tasks, and stops them after the test. */
-export function startTasks(store: AppStore): void {
-  stopFunctions.push(store.dispatch(startBackgroundTasks()));
+export function startTasks(store: AppStore): () => void {
+  const stop = store.dispatch(startBackgroundTasks());
+  stopFunctions.push(stop);
+  return stop;
+}
+
+/** Like `createTestStore`, with a server that accepts every sync and reports `state.snapshot`. */
+export function createSyncingStore(state: TestState = {}): TestContext {
+  const context = createTestStore(state);
+  setSyncReplies(context.server, state.snapshot ?? undefined);
+  return context;
+}
+
+/** Returns the store of the next launch, which has only what `context` wrote to storage. */
+export async function relaunchApp({store, services}: TestContext) {
+  await store.dispatch(persistState());
+  const nextStore = await loadStore(services);
+  stores.push(nextStore);
+  return nextStore;
+}
+
+/** Runs everything that is due within `durationMs`. Requires fake timers. */
+export function advanceTime(durationMs = 0): Promise<void> {
+  return jest.advanceTimersByTimeAsync(durationMs);
 }

@@ -66,7 +66,12 @@ export function createStore(
     feedTasks: new TaskQueue(),
     receiptTasks: new TaskQueue(),
     storageTasks: new TaskQueue(),
-    writtenRecords: new Map(Object.entries(selectRecords(preloadedState))),
+    // Rewriting everything replaces the damaged record, so the loss is reported only once.
+    writtenRecords: new Map(
+      preloadedState.session.hasLostData
+        ? []
+        : Object.entries(selectRecords(preloadedState)),
+    ),
   };
   const store = configureStore({
     reducer: rootReducer,

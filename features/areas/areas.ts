@@ -86,10 +86,7 @@ export const saveArea =
     const area = selectArea(getState(), areaId);
     if (area && !isRefused(area)) {
       dispatch(
-        queueOperation(
-          {type: 'updateArea', areaId: area.id, area: fields},
-          {previousUpdatedAt: area.updatedAt},
-        ),
+        queueOperation({type: 'updateArea', areaId: area.id, area: fields}),
       );
       return area.id;
     }
@@ -102,12 +99,5 @@ export const saveArea =
     return newId;
   };
 
-export const deleteArea =
-  (areaId: string): AppThunk =>
-  (dispatch, getState) =>
-    dispatch(
-      queueOperation(
-        {type: 'deleteArea', areaId},
-        {previousUpdatedAt: selectArea(getState(), areaId)?.updatedAt},
-      ),
-    );
+export const deleteArea = (areaId: string): AppThunk =>
+  queueOperation({type: 'deleteArea', areaId});

@@ -1,15 +1,12 @@
 import {persistState} from '../../redux/persistence';
 import type {AppThunk} from '../../redux/store';
+import {getFailure} from '../../src/api/errors';
 import type {
   DeviceRegistration,
   LiveCredentials,
 } from '../../src/api/generated';
-import {
-  zDeviceRegistration,
-  zMembership,
-} from '../../src/api/generated/zod.gen';
+import {zMembership} from '../../src/api/generated/zod.gen';
 import {type ApiRequest, buildAuthHeaders} from '../../src/api/request';
-import type {DeviceService} from '../../src/services/types';
 import {
   type MembershipEndReason,
   membershipEnded,
@@ -23,12 +20,6 @@ import {
   selectMembership,
 } from './credentials';
 
-/** Android reports a manually set offset as `GMT+01:00`, which is not an IANA name. */
-export function getTimeZone(device: DeviceService): string | undefined {
-  return zDeviceRegistration.shape.timezone.safeParse(device.getTimeZone())
-    .data;
-}
-
 /**
  * Joins the set of `syncCode`. Without a code, the server returns the set that the device
  * token already belongs to, or creates one. Runs inside `syncTasks`.
@@ -39,19 +30,26 @@ export const registerDevice =
     const {deviceToken, membership: previous} = await dispatch(
       loadCredentials(),
     );
-    const registration: DeviceRegistration = {
-      platform: device.platform,
-      label: device.label,
-      timezone: getTimeZone(device) ?? 'UTC',
+    const postRegistration = (timezone: string) => {
+      const {platform, label} = device;
+      return dispatch(
+        sendRequest({
+          method: 'POST',
+          url: syncCode ? '/sync-set/devices' : '/sync-sets',
+          headers: buildAuthHeaders({syncCode, deviceToken}),
+          data: {platform, label, timezone} satisfies DeviceRegistration,
+          schema: zMembership,
+        }),
+      );
     };
-    const membership = await dispatch(
-      sendRequest({
-        method: 'POST',
-        url: syncCode ? '/sync-set/devices' : '/sync-sets',
-        headers: buildAuthHeaders({syncCode, deviceToken}),
-        data: registration,
-        schema: zMembership,
-      }),
+    const membership = await postRegistration(device.getTimeZone()).catch(
+      error => {
+        // Android reports a manually set offset as `GMT+01:00`, which is not an IANA name.
+        if (getFailure(error).code !== 'invalid_request') {
+          throw error;
+        }
+        return postRegistration('UTC');
+      },
     );
     if (previous && previous.syncSetId !== membership.syncSetId) {
       // Storage is cleared first, so that the old queue can never reach the new set.

@@ -53,7 +53,7 @@ const fetchPage =
         schema: zFeedPage,
       }),
     );
-    if (!syncSetId || syncSetId !== selectSyncSetId(getState())) {
+    if (syncSetId !== selectSyncSetId(getState())) {
       return null;
     }
     // An unchanged item keeps its identity, so its card does not render again.

@@ -50,10 +50,7 @@ export const setPlaceHidden = (
   {name, category}: FlaggedPlace,
   hidden: boolean,
 ): AppThunk =>
-  queueOperation(
-    {type: 'setPlaceHidden', eventId, hidden},
-    {place: {name, category}},
-  );
+  queueOperation({type: 'setPlaceHidden', eventId, hidden}, {name, category});
 
 export const reportPlace = (
   eventId: number,
@@ -62,5 +59,5 @@ export const reportPlace = (
 ): AppThunk =>
   queueOperation(
     {type: 'reportPlace', eventId, reason, note: note.trim()},
-    {place: {name, category}},
+    {name, category},
   );

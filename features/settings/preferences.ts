@@ -29,7 +29,6 @@ export interface AlertSettings {
   timezone: string | null;
   /** Null in real-time mode, and while an unsynced change may have moved it. */
   nextDigestAt: string | null;
-  updatedAt: string | undefined;
   write: WriteStatus;
 }
 
@@ -40,8 +39,7 @@ export const selectAlertSettings = createSelector(
     const queued = queue
       .map(entry => entry.operation)
       .find(operation => operation.type === 'updatePreferences');
-    const latest = queued ?? stored;
-    const preferences = latest?.preferences ?? DEFAULT_PREFERENCES;
+    const preferences = (queued ?? stored)?.preferences ?? DEFAULT_PREFERENCES;
     const write = getWriteStatus(queue, PREFERENCES_TARGET, isSyncFailing);
     const isDigestTimeKnown = !queued || write.state === 'syncing';
     return {
@@ -49,7 +47,6 @@ export const selectAlertSettings = createSelector(
       effectiveMode: plan === 'free' ? 'monthly' : preferences.mode,
       timezone: stored?.timezone ?? null,
       nextDigestAt: (isDigestTimeKnown && stored?.nextDigestAt) || null,
-      updatedAt: latest?.updatedAt,
       write,
     };
   },
@@ -64,11 +61,6 @@ export const updatePreferences =
     if (preferences.quietStart === preferences.quietEnd) {
       return 'Quiet hours need different start and end times.';
     }
-    dispatch(
-      queueOperation(
-        {type: 'updatePreferences', preferences},
-        {previousUpdatedAt: current.updatedAt},
-      ),
-    );
+    dispatch(queueOperation({type: 'updatePreferences', preferences}));
     return null;
   };

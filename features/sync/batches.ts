@@ -3,7 +3,7 @@ import {getFailure} from '../../src/api/errors';
 import {zSyncResponse} from '../../src/api/generated/zod.gen';
 import {buildAuthHeaders} from '../../src/api/request';
 import {saveSyncCode} from '../devices/credentials';
-import {ensureMembership, getTimeZone} from '../devices/membership';
+import {ensureMembership} from '../devices/membership';
 import {batchSynced} from './actions';
 import {getServerTime} from './clock';
 import {
@@ -19,7 +19,7 @@ import {sendRequest} from './requests';
 const MAX_BATCH_SIZE = 50;
 
 /** Returns the due operations. Each waits for the earlier operation on its target. */
-export function getNextBatch(queue: QueueEntry[], now: number): Operation[] {
+function getNextBatch(queue: QueueEntry[], now: number): Operation[] {
   const seenTargets = new Set<string>();
   const batch = [];
   for (const {operation, rejection, retryAt = now} of queue) {
@@ -101,7 +101,7 @@ export const flushQueue =
       getNextBatch(selectQueue(getState()), dispatch(getServerTime()));
     let batch = readBatch();
     do {
-      await dispatch(sendBatch(batch, getTimeZone(services.device)));
+      await dispatch(sendBatch(batch, services.device.getTimeZone()));
       batch = readBatch();
     } while (batch.length > 0);
   };

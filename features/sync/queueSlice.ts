@@ -22,6 +22,13 @@ export const zQueueEntry = z.object({
 export type QueueEntry = z.infer<typeof zQueueEntry>;
 export type Operation = QueueEntry['operation'];
 
+type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown
+  ? Omit<Union, Key>
+  : never;
+
+/** An operation before it is queued. */
+export type Change = OmitFromEach<Operation, 'id' | 'updatedAt'>;
+
 export const PREFERENCES_TARGET = 'preferences';
 
 export function getAreaTarget(areaId: string): string {
@@ -29,7 +36,7 @@ export function getAreaTarget(areaId: string): string {
 }
 
 /** Returns the key of the value that `operation` writes. */
-export function getTarget(operation: Operation): string {
+export function getTarget(operation: Change): string {
   if ('areaId' in operation) {
     return getAreaTarget(operation.areaId);
   }

@@ -8,12 +8,15 @@ import {batchSynced, membershipEnded, syncSetJoined} from './actions';
 export const zServerState = z.object({
   /** Null until the first sync with the current sync set. */
   snapshot: zSyncState.nullable(),
+  /** The server's time when it took `snapshot`, in epoch milliseconds. */
+  syncedAt: z.number(),
   /** The server's time minus the device's. */
   clockOffsetMs: z.number(),
 });
 
 const initialState: z.infer<typeof zServerState> = {
   snapshot: null,
+  syncedAt: 0,
   clockOffsetMs: 0,
 };
 
@@ -29,6 +32,7 @@ export const serverSlice = createSlice({
           original(state)?.snapshot,
           payload.state,
         ),
+        syncedAt: payload.serverTime,
         clockOffsetMs: payload.clockOffsetMs,
       }))
       .addMatcher(isAnyOf(syncSetJoined, membershipEnded), state => {

@@ -5,19 +5,13 @@ import type {AppThunk, RootState} from '../../redux/store';
 import {describeCode} from '../../src/api/errors';
 import {getServerTime} from './clock';
 import {
+  type Change,
   getTarget,
-  type Operation,
   operationQueued,
   type QueueEntry,
   selectQueue,
 } from './queueSlice';
 import {selectIsOnline, selectSyncFailure} from './sessionSlice';
-
-type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown
-  ? Omit<Union, Key>
-  : never;
-
-export type Change = OmitFromEach<Operation, 'id' | 'updatedAt'>;
 
 export interface WriteStatus {
   /** `unsynced` is retried automatically; `rejected` waits for the user. */
@@ -28,24 +22,20 @@ export interface WriteStatus {
   target: string;
 }
 
-interface QueueOptions {
-  place?: QueueEntry['place'];
-  /** The `updatedAt` of the value that the user saw and replaced. */
-  previousUpdatedAt?: string;
-}
-
 /**
- * Timestamps `change` and queues it. The timestamp exceeds `previousUpdatedAt` whatever the
- * clock says, so that an edit never loses to the value that it replaced.
+ * Timestamps `change` and queues it. Whatever the clock says, the timestamp is no earlier than
+ * the last sync or a queued write of the same target, so an edit never loses to a value that
+ * the user saw. The server resolves a tie in favour of the later arrival.
  */
 export const queueOperation =
-  (change: Change, {place, previousUpdatedAt}: QueueOptions = {}): AppThunk =>
-  dispatch => {
+  (change: Change, place?: QueueEntry['place']): AppThunk =>
+  (dispatch, getState) => {
+    const {server, queue} = getState();
+    const queuedTimes = queue
+      .filter(entry => getTarget(entry.operation) === getTarget(change))
+      .map(entry => Date.parse(entry.operation.updatedAt));
     const updatedAt = new Date(
-      Math.max(
-        dispatch(getServerTime()),
-        previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0,
-      ),
+      Math.max(dispatch(getServerTime()), server.syncedAt, ...queuedTimes),
     ).toISOString();
     const operation = {...change, id: nanoid(), updatedAt};
     dispatch(operationQueued({operation, place}));

@@ -34,6 +34,7 @@ const MESSAGES: Record<FailureCode, string> = {
   rate_limited: 'Too many tries. Wait a little, then try again.',
   not_found: "That isn't available any more.",
   service_unavailable: 'Awning is having trouble. Try again in a moment.',
+  internal_error: 'Something went wrong on our side. Try again.',
   invalid_credentials: "That sync code isn't recognised.",
   device_removed: 'This device was removed from its set.',
   sync_set_deleted: 'Your data was deleted.',
