@@ -12,6 +12,7 @@ from dev.clocks import ManualClock
 from dev.databases import create_temporary_database
 from dev.fake_push import FakePush
 from tests.factories import SECRET_KEY, START_TIME, create_member, create_sync_set
+from tests.servers import serve_app
 
 
 @pytest.fixture(scope="session")
@@ -99,3 +100,10 @@ async def member(session, sync_set):
     member = await create_member(session, sync_set)
     await session.commit()
     return member
+
+
+@pytest.fixture
+async def server_client(settings, services, empty_database):
+    """Like `client`, for a second instance of the API that listens on a loopback port."""
+    async with serve_app(create_app(settings, services)) as client:
+        yield client

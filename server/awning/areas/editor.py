@@ -14,6 +14,7 @@ from awning.openings.models import Opening
 from awning.plans.service import apply_area_limit
 from awning.rate_limits.limits import build_area_move_limit
 from awning.rate_limits.service import Usage, get_usage, record_usage
+from awning.upsert import upsert_instances
 from awning.watch.coverage import update_coverage
 
 MAX_AREA_COUNT = 50
@@ -48,7 +49,7 @@ class AreaEditor:
         if area_id in self._foreign_ids:
             raise ApiError(422, ErrorCode.INVALID_REQUEST, f"areaId={area_id} is not available")
         self._check_area_count(area_id)
-        area = Area(id=area_id, sync_set_id=self._sync_set_id, created_at=updated_at)
+        area = Area(id=area_id, sync_set_id=self._sync_set_id, created_at=updated_at, paused=False)
         self._areas[area_id] = area
         self._assign_fields(area, fields, updated_at)
 
@@ -82,8 +83,7 @@ class AreaEditor:
     async def save(self, session: AsyncSession, now: datetime) -> None:
         if not self._changed_ids:
             return
-        session.add_all(self._areas.values())
-        await session.flush()
+        await upsert_instances(session, [self._areas[area_id] for area_id in self._changed_ids])
         if self._deleted_ids:
             await session.execute(delete(Opening).where(Opening.area_id.in_(self._deleted_ids)))
         if self._move_count:
@@ -97,7 +97,7 @@ class AreaEditor:
             other.deleted_at is None and (other.created_at, other.id) < (area.created_at, area.id)
             for other in self._areas.values()
         )
-        return bool(area.paused) and older_count >= self._initial_active_count
+        return area.paused and older_count >= self._initial_active_count
 
     def _check_area_count(self, area_id: str) -> None:
         if sum(area.deleted_at is None for area in self._areas.values()) >= MAX_AREA_COUNT:
@@ -124,6 +124,7 @@ async def load_area_editor(
 ) -> AreaEditor:
     """Load the sync set's undeleted areas and every area in `area_ids`, whoever owns it."""
     is_undeleted = and_(Area.sync_set_id == sync_set_id, Area.deleted_at.is_(None))
-    areas = await session.scalars(select(Area).where(or_(is_undeleted, Area.id.in_(area_ids))))
+    query = select(Area.__table__).where(or_(is_undeleted, Area.id.in_(area_ids)))
+    areas = [Area(**row) for row in (await session.execute(query)).mappings()]
     move_usage = await get_usage(session, build_area_move_limit(settings, sync_set_id), now)
-    return AreaEditor(sync_set_id, areas.all(), move_usage)
+    return AreaEditor(sync_set_id, areas, move_usage)

@@ -3,13 +3,14 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import and_, exists, or_, select
+from sqlalchemy import and_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.errors import ApiError, ErrorCode
 from awning.openings.models import Opening, PlaceFlag, ReportReason
 from awning.openings.schemas import PlaceFlagView
 from awning.places.models import Place, PlaceEvent
+from awning.upsert import upsert_instances
 
 _IS_SAME_EVENT = and_(
     Opening.sync_set_id == PlaceFlag.sync_set_id, Opening.event_id == PlaceFlag.event_id
@@ -25,15 +26,11 @@ def build_place_not_found_error(event_id: int) -> ApiError:
 class FlagEditor:
     """Applies a batch of writes in memory, so that the query count does not depend on its size."""
 
-    def __init__(
-        self, session: AsyncSession, sync_set_id: str, flags: dict[int, PlaceFlag | None]
-    ) -> None:
-        self._session = session
-        self._sync_set_id = sync_set_id
-        self._flags = flags
+    def __init__(self, flags: Collection[PlaceFlag]) -> None:
+        self._flags = {flag.event_id: flag for flag in flags}
 
     def set_hidden(self, event_id: int, hidden: bool, updated_at: datetime) -> None:
-        flag = self._get_or_create_flag(event_id)
+        flag = self._get_flag(event_id)
         if flag.hidden_updated_at is None or updated_at >= flag.hidden_updated_at:
             flag.hidden = hidden
             flag.hidden_updated_at = updated_at
@@ -41,34 +38,41 @@ class FlagEditor:
     def report_place(
         self, event_id: int, reason: ReportReason, note: str, updated_at: datetime
     ) -> None:
-        flag = self._get_or_create_flag(event_id)
+        flag = self._get_flag(event_id)
         if flag.reported_at is None or updated_at >= flag.reported_at:
             flag.report_reason = reason
             flag.report_note = note or None
             flag.reported_at = updated_at
 
-    def _get_or_create_flag(self, event_id: int) -> PlaceFlag:
+    async def save(self, session: AsyncSession) -> None:
+        await upsert_instances(session, list(self._flags.values()))
+
+    def _get_flag(self, event_id: int) -> PlaceFlag:
         if event_id not in self._flags:
             raise build_place_not_found_error(event_id)
-        flag = self._flags[event_id] or PlaceFlag(sync_set_id=self._sync_set_id, event_id=event_id)
-        self._flags[event_id] = flag
-        self._session.add(flag)
-        return flag
+        return self._flags[event_id]
 
 
 async def load_flag_editor(
     session: AsyncSession, sync_set_id: str, event_ids: Collection[int]
 ) -> FlagEditor:
-    """Load the flags of those `event_ids` that the sync set has an opening for."""
+    """Load a flag, blank if none is stored, for each of `event_ids` that has an opening."""
     query = (
-        select(Opening.event_id, PlaceFlag)
+        select(
+            Opening.sync_set_id,
+            Opening.event_id,
+            func.coalesce(PlaceFlag.hidden, False).label("hidden"),
+            PlaceFlag.hidden_updated_at,
+            PlaceFlag.report_reason,
+            PlaceFlag.report_note,
+            PlaceFlag.reported_at,
+        )
         .outerjoin(PlaceFlag, _IS_SAME_EVENT)
         .where(Opening.sync_set_id == sync_set_id, Opening.event_id.in_(event_ids))
         # Retention must not delete an event between this query and the insert of its flag.
         .with_for_update(read=True, key_share=True, of=Opening)
     )
-    flags: dict[int, PlaceFlag | None] = dict((await session.execute(query)).all())
-    return FlagEditor(session, sync_set_id, flags)
+    return FlagEditor([PlaceFlag(**row) for row in (await session.execute(query)).mappings()])
 
 
 async def get_place_flag_views(session: AsyncSession, sync_set_id: str) -> list[PlaceFlagView]:

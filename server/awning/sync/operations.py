@@ -102,6 +102,7 @@ async def apply_operations(
                 AppliedOperation(sync_set_id=sync_set_id, operation_id=operation.id, applied_at=now)
             )
 
+    await flag_editor.save(session)
     await area_editor.save(session, now)
     if preferences_by_time:
         latest_time = max(preferences_by_time)
