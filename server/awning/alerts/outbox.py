@@ -45,7 +45,7 @@ async def load_schedules(
         .join(AlertSettings)
         .where(is_any_of(SyncSet.id, sync_set_ids))
     )
-    return {sync_set_id: AlertSchedule(*values) for sync_set_id, *values in rows}
+    return {row[0]: AlertSchedule(*row[1:]) for row in rows}
 
 
 async def enqueue_alerts(

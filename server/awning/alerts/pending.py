@@ -69,10 +69,10 @@ async def load_pending_alerts(
             Alert.mode,
             Alert.due_at,
             Alert.is_silent,
-            func.coalesce(PlaceFlag.hidden, false()),
+            func.coalesce(PlaceFlag.hidden, false()).label("is_hidden"),
             nearest_opening.c.state,
-            func.coalesce(nearest_opening.c.name, ""),
-            func.coalesce(nearest_opening.c.distance_m, 0),
+            func.coalesce(nearest_opening.c.name, "").label("area_name"),
+            func.coalesce(nearest_opening.c.distance_m, 0).label("distance_m"),
             Place.name,
             PlaceEvent.former_name,
             Place.category,
@@ -89,6 +89,6 @@ async def load_pending_alerts(
         .order_by(Alert.created_at.desc(), Alert.event_id.desc())
     )
     alerts = defaultdict(list)
-    for row in rows:
-        alerts[row.sync_set_id].append(PendingAlert(*row))
+    for row in rows.mappings():
+        alerts[row["sync_set_id"]].append(PendingAlert(**row))
     return alerts

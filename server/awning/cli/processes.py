@@ -15,9 +15,8 @@ from awning import VERSION
 from awning.config import DatabaseSettings, Settings
 from awning.context import Services, open_context
 from awning.logs import configure_logging
-from awning.main import create_app
+from awning.main import create_production_app
 from awning.production import create_production_services
-from awning.request_log import RequestLogMiddleware
 from awning.startup import (
     ALEMBIC_CONFIG_PATH,
     check_listen_address,
@@ -55,12 +54,10 @@ def start_api() -> None:
     settings = load_checked_settings()
     check_listen_address("API", settings.api_host, settings.api_port)
     start_monitoring(settings, "api")
-    app = create_app(settings, create_production_services(settings))
-    app.add_middleware(RequestLogMiddleware)
     # uvicorn raises the signal again after its shutdown, which would read as a failure.
     signal.signal(signal.SIGTERM, lambda signal_number, frame: sys.exit(0))
     uvicorn.run(
-        app,
+        create_production_app(settings),
         host=str(settings.api_host),
         port=settings.api_port,
         log_config=None,

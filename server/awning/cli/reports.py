@@ -2,6 +2,7 @@
 
 import unicodedata
 from collections import Counter
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -15,9 +16,9 @@ from awning.places.models import Place, PlaceEvent
 @dataclass(frozen=True)
 class ReportedPlace:
     place: Place
-    last_reported_at: datetime
-    reasons: list[ReportReason]
-    notes: list[str | None]
+    last_reported_at: datetime | None
+    reasons: Sequence[ReportReason | None]
+    notes: Sequence[str | None]
 
 
 async def list_reported_places(session: AsyncSession, limit: int) -> list[ReportedPlace]:
