@@ -8,20 +8,26 @@ import {DevPanel} from '../panel/DevPanel';
 import {deviceNumber, getDeviceUrl} from './pageOptions';
 import type {PreviewDevice} from './previewDevice';
 
-/** Returns the device in the frame, which publishes a new one at each restart. */
-function useFrameDevice(): PreviewDevice | null {
-  const [device, setDevice] = useState<PreviewDevice | null>(null);
+/**
+ * Returns the device in the frame, which publishes a new one at each restart. The promises of
+ * an unloaded frame never settle, so `startTime` keys the components that await them.
+ */
+function useFrameDevice() {
+  const [frame, setFrame] = useState<{
+    device: PreviewDevice;
+    startTime: number;
+  }>();
   useEffect(() => {
     const handleStart = (event: CustomEvent<PreviewDevice>) =>
-      setDevice(event.detail);
+      setFrame({device: event.detail, startTime: Date.now()});
     window.addEventListener('awningdevicestart', handleStart);
     return () => window.removeEventListener('awningdevicestart', handleStart);
   }, []);
-  return device;
+  return frame;
 }
 
 function Workbench() {
-  const device = useFrameDevice();
+  const frame = useFrameDevice();
   return (
     <div className="workbench">
       <main className="workbench-phone">
@@ -38,7 +44,7 @@ function Workbench() {
             Open another device
           </a>
         </header>
-        {device && <DevPanel device={device} />}
+        {frame && <DevPanel key={frame.startTime} device={frame.device} />}
       </aside>
     </div>
   );

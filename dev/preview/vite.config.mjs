@@ -22,7 +22,7 @@ const workletsPlugin = {
   name: 'worklets',
   transform: {
     filter: {
-      id: /node_modules\/react-native-(gesture-handler|reanimated)\/.*\.js$/,
+      id: /node_modules\/react-native-gesture-handler\/.*\.js$/,
       code: /worklet|useAnimated|useDerivedValue/,
     },
     async handler(code, filename) {

@@ -69,7 +69,7 @@ export class AppDriver {
     await this.openAsMember(DEMO_SYNC_CODE, options);
   }
 
-  /** Opens the app onboarded, and waits until a push can reach it. */
+  /** Opens the app onboarded, in the set of `syncCode`, and waits until a push can reach it. */
   async openAsMember(
     syncCode: string,
     {
@@ -78,27 +78,39 @@ export class AppDriver {
       deviceToken,
     }: StartOptions & {deviceToken?: string} = {},
   ) {
-    const socketReady = this.page
-      .waitForEvent('websocket', {timeout: 0})
-      .then(socket => socket.waitForEvent('framereceived', {timeout: 0}));
-    const pushTokenSynced = this.page.waitForResponse(
-      response => !!response.request().postData()?.includes('"pushToken":"'),
-      {timeout: 0},
-    );
-    const started = this.start(
-      {
-        permissions: {notifications: 'granted', ...permissions},
-        pendingSetup: {type: 'member', syncCode, deviceToken},
-      },
-      link,
-    );
-    await Promise.all([started, socketReady, pushTokenSynced]);
+    await Promise.all([
+      this.waitForPushChannel(),
+      this.start(
+        {
+          permissions: {notifications: 'granted', ...permissions},
+          pendingSetup: {type: 'member', syncCode, deviceToken},
+        },
+        link,
+      ),
+    ]);
+  }
+
+  /** Resolves when the next start of the app has opened its socket and sent its push token. */
+  async waitForPushChannel() {
+    await Promise.all([
+      new Promise(resolve =>
+        this.page.on('websocket', socket =>
+          socket.once('framereceived', resolve),
+        ),
+      ),
+      this.page.waitForResponse(
+        response => !!response.request().postData()?.includes('"pushToken":"'),
+        {timeout: 0},
+      ),
+    ]);
   }
 
   /** Starts the app again on its stored data. */
   async restart({link}: Pick<StartOptions, 'link'> = {}) {
     await this.page.goto(this.getUrl(link), {timeout: 0});
-    await this.page.waitForFunction(() => window.awningDevice);
+    await this.page.waitForFunction(() => window.awningDevice, null, {
+      timeout: 0,
+    });
   }
 
   getUrl(link?: string): string {

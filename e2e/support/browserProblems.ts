@@ -1,8 +1,9 @@
 import type {BrowserContext} from '@playwright/test';
 
 const EXPECTED_MESSAGES = [
-  // Chromium logs each 4xx, 5xx and aborted request, which tests provoke on purpose.
+  // Chromium logs each 4xx and 5xx response, and each socket that the app closes while it connects.
   /^Failed to load resource/,
+  /WebSocket is closed before the connection is established/,
   // playwright.config.ts turns the setting on.
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];

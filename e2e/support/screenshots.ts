@@ -4,6 +4,14 @@ import {expect, type Page} from '@playwright/test';
 export const PHONE_VIEWPORT = {width: 390, height: 844};
 const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
 
+/** The two audits cover both schemes and both sizes. Tests start in the last variant. */
+const VARIANTS = [
+  {viewport: SMALL_PHONE_VIEWPORT, colorScheme: 'light', isAudited: false},
+  {viewport: SMALL_PHONE_VIEWPORT, colorScheme: 'dark', isAudited: true},
+  {viewport: PHONE_VIEWPORT, colorScheme: 'dark', isAudited: false},
+  {viewport: PHONE_VIEWPORT, colorScheme: 'light', isAudited: true},
+] as const;
+
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const BANNERS_SELECTOR = '.system-banners';
 
@@ -47,17 +55,16 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
  * banners. A serious axe-core violation fails the test after its remaining captures.
  */
 export async function captureState(page: Page, name: string): Promise<void> {
-  // The last combination is the one that tests start with.
-  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
+  for (const {viewport, colorScheme, isAudited} of VARIANTS) {
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({colorScheme});
-      await waitForStableLayout(page);
-      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${fileName}`,
-        style: `${BANNERS_SELECTOR} {visibility: hidden}`,
-      });
+    await page.emulateMedia({colorScheme});
+    await waitForStableLayout(page);
+    const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${fileName}`,
+      style: `${BANNERS_SELECTOR} {visibility: hidden}`,
+    });
+    if (isAudited) {
       expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
     }
   }

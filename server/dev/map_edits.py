@@ -5,7 +5,7 @@ from awning.geo import move_point
 from dev.environment import DevEnvironment
 from dev.schemas import AddedPlace, PlaceRequest
 from dev.settings import FAKE_POLL_INTERVAL
-from dev.venues import CATEGORY_TAGS, EXISTING_VENUE_TIMESTAMP, build_new_name
+from dev.venues import CATEGORY_TAGS, EXISTING_VENUE_TIMESTAMP, invent_new_venue
 
 
 def require_fake_overpass(environment: DevEnvironment) -> None:
@@ -32,12 +32,15 @@ def get_tags(environment: DevEnvironment, place_id: str) -> dict[str, str]:
     return tags
 
 
-def choose_name(environment: DevEnvironment, request: PlaceRequest) -> str | None:
-    if "name" in request.model_fields_set:
-        return request.name
-    index = environment.state.invented_name_count
-    environment.state.invented_name_count += 1
-    return build_new_name(request.category, index)
+def build_tags(
+    environment: DevEnvironment, request: PlaceRequest, position: tuple[float, float]
+) -> dict[str, str]:
+    """A request without a name gets an invented one, with invented details."""
+    tags: dict[str, str | None] = {"name": request.name, "opening_date": request.opening_date}
+    if "name" not in request.model_fields_set:
+        tags |= invent_new_venue(request.category, environment.state.invented_name_count, position)
+        environment.state.invented_name_count += 1
+    return CATEGORY_TAGS[request.category] | drop_null_tags(tags) | request.tags
 
 
 def add_place(
@@ -46,14 +49,10 @@ def add_place(
     """Add a version 1 node at `request.distance_m` from `origin`, with an id never used before."""
     begin_edit(environment)
     state = environment.state
-    optional_tags = {
-        "name": choose_name(environment, request),
-        "opening_date": request.opening_date,
-    }
-    tags = CATEGORY_TAGS[request.category] | drop_null_tags(optional_tags) | request.tags
+    position = move_point(*origin, request.distance_m, request.bearing_degrees)
     place_id = environment.overpass.add_element(
-        *move_point(*origin, request.distance_m, request.bearing_degrees),
-        tags,
+        *position,
+        build_tags(environment, request, position),
         element_id=state.next_element_id,
         timestamp=EXISTING_VENUE_TIMESTAMP if request.is_existing else None,
     )

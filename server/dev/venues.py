@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from functools import cache
 from itertools import product
 
-from awning.geo import move_point
+from awning.geo import get_distance_m, move_point
 from awning.places.models import Category
 from awning.text import normalize_text
 from dev.fake_nominatim import load_streets
@@ -66,6 +66,20 @@ def build_detail_tags(name: str, street_name: str, generator: random.Random) -> 
         "website": f"https://{normalize_text(name).replace(' ', '')}.example",
         "wheelchair": generator.choice(("yes", "limited", "no")),
     }
+
+
+def invent_new_venue(
+    category: Category, index: int, position: tuple[float, float]
+) -> dict[str, str]:
+    """Return the tags of the `index`th new venue. It has details only near a searchable street."""
+    name = build_new_name(category, index)
+    distance_m, street_name = min(
+        (get_distance_m(*position, float(street.lat), float(street.lon)), street.name)
+        for street in load_streets()
+    )
+    if distance_m > MAX_STREET_DISTANCE_M:
+        return {"name": name}
+    return {"name": name} | build_detail_tags(name, street_name, random.Random(index))
 
 
 @cache
