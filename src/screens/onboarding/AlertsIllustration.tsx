@@ -7,12 +7,12 @@ import {Text} from '../../components/Text';
 
 const SAMPLE_NOTIFICATIONS = [
   {
-    title: 'Kiln just opened',
+    title: 'Now open: Kiln',
     body: 'Cafe · 240 m from Home',
     time: 'now',
   },
   {
-    title: 'Petit Verre opens Saturday',
+    title: 'Coming soon: Petit Verre',
     body: 'Wine bar · 610 m from Work',
     time: '3 h',
   },
