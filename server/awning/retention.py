@@ -2,12 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, or_
+from sqlalchemy import delete, update
 
 from awning.areas.models import Area
 from awning.context import Context
 from awning.geocoding.models import CachedSearch
-from awning.openings.flags import FLAG_HAS_OPENING
 from awning.openings.models import PlaceFlag
 from awning.rate_limits.models import RateLimitCounter
 from awning.sync.models import AppliedOperation
@@ -31,15 +30,17 @@ async def delete_expired_searches(context: Context) -> None:
 
 
 async def delete_expired_sync_records(context: Context) -> None:
-    """Delete old tombstones and operation ids, and flags that outlived their openings."""
+    """Delete old tombstones, operation ids and reports.
+
+    A hidden flag lasts as long as its event, because a pre-opening place can return to the feed.
+    """
     now = context.services.clock.now()
-    has_no_recent_report = or_(
-        PlaceFlag.reported_at.is_(None), PlaceFlag.reported_at < now - REPORT_RETENTION
-    )
     for statement in (
         delete(Area).where(Area.deleted_at < now - TOMBSTONE_RETENTION),
         delete(AppliedOperation).where(AppliedOperation.applied_at < now - OPERATION_RETENTION),
-        delete(PlaceFlag).where(has_no_recent_report, ~FLAG_HAS_OPENING),
+        update(PlaceFlag)
+        .where(PlaceFlag.reported_at < now - REPORT_RETENTION)
+        .values(report_reason=None, report_note=None, reported_at=None),
     ):
         async with context.session_factory.begin() as session:
             await session.execute(statement, execution_options={"synchronize_session": False})

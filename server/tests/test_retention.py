@@ -14,7 +14,7 @@ from awning.retention import (
 )
 from awning.sync.models import AppliedOperation
 from tests.factories import START_TIME, create_area
-from tests.place_factories import create_event, create_opening
+from tests.place_factories import create_event
 
 SECOND = timedelta(seconds=1)
 
@@ -61,24 +61,21 @@ async def test_operation_id_is_kept_for_a_year(context, session, sync_set):
     assert (await session.scalars(select(AppliedOperation.operation_id))).all() == ["recent"]
 
 
-@pytest.mark.parametrize(
-    ("has_opening", "reported_at", "is_kept"),
-    [
-        (True, None, True),
-        (False, None, False),
-        (False, START_TIME - timedelta(days=89), True),
-        (False, START_TIME - timedelta(days=91), False),
-    ],
-)
-async def test_flag_is_kept_with_its_opening_or_a_recent_report(
-    context, session, sync_set, has_opening, reported_at, is_kept
+@pytest.mark.parametrize(("age_in_days", "expected_note"), [(90, "Closed"), (91, None)])
+async def test_report_is_erased_after_90_days_and_the_place_stays_hidden(
+    context, session, sync_set, age_in_days, expected_note
 ):
-    event = await create_event(session)
-    if has_opening:
-        await create_opening(session, await create_area(session, sync_set), event)
-    session.add(PlaceFlag(sync_set_id=sync_set.id, event_id=event.id, reported_at=reported_at))
+    flag = PlaceFlag(
+        sync_set_id=sync_set.id,
+        event_id=(await create_event(session)).id,
+        hidden=True,
+        report_note="Closed",
+        reported_at=START_TIME - timedelta(days=age_in_days),
+    )
+    session.add(flag)
     await session.commit()
 
     await delete_expired_sync_records(context)
 
-    assert (await session.scalar(select(PlaceFlag.event_id)) is not None) == is_kept
+    await session.refresh(flag)
+    assert (flag.report_note, flag.hidden) == (expected_note, True)

@@ -1,12 +1,30 @@
-"""Reads openings as feed items. The statements are built once, because the feed is the hot path."""
+"""Reads openings as feed items.
 
-from collections.abc import Collection, Sequence
+This is the API's hot path. The statements are built once, and PostgreSQL returns the items as one
+JSON text, so that no Python code runs per row.
+"""
+
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from itertools import chain
 from typing import Any, Self
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, ColumnElement, Row, Select, any_, bindparam, func, select, tuple_
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,7 +38,6 @@ CURSOR_PATTERN = r"^[0-9]{1,17}_[0-9]{1,16}$"
 
 _EPOCH = datetime.fromtimestamp(0, UTC)
 _MICROSECOND = timedelta(microseconds=1)
-_PLACE_FIELDS = tuple(PlaceView.model_fields)
 _feed_items_adapter = TypeAdapter(list[FeedItem])
 
 
@@ -44,18 +61,21 @@ class FeedCursor:
 _FIRST_PAGE_CURSOR = FeedCursor(datetime.max.replace(tzinfo=UTC), 0)
 
 
-def _build_item_query(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+def _build_json_object(**values: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    pairs = ((literal_column(f"'{key}'"), value) for key, value in values.items())
+    return func.json_build_object(*chain.from_iterable(pairs))
+
+
+def _build_item_query(*conditions: ColumnElement[bool]) -> Select[str]:
     """Group a sync set's openings by event, and join the places only after applying `limit`."""
-    nearest_first = (Opening.distance_m, Opening.area_id)
+    area = _build_json_object(area_id=Opening.area_id, distance_m=Opening.distance_m)
+    areas = func.json_agg(aggregate_order_by(area, Opening.distance_m, Opening.area_id))
     events = (
         select(
             Opening.event_id,
             Opening.debut_at,
             func.min(Opening.state).label("state"),
-            func.array_agg(aggregate_order_by(Opening.area_id, *nearest_first)).label("area_ids"),
-            func.array_agg(aggregate_order_by(Opening.distance_m, *nearest_first)).label(
-                "distances_m"
-            ),
+            areas.label("areas"),
         )
         .where(Opening.sync_set_id == bindparam("sync_set_id"), *conditions)
         .group_by(Opening.debut_at, Opening.event_id)
@@ -63,11 +83,18 @@ def _build_item_query(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ..
         .limit(bindparam("limit"))
         .subquery()
     )
+    place = _build_json_object(**{name: getattr(Place, name) for name in PlaceView.model_fields})
+    item = _build_json_object(
+        **dict(events.c.items()), former_name=PlaceEvent.former_name, place=place
+    )
+    items = func.json_agg(
+        aggregate_order_by(item, events.c.debut_at.desc(), events.c.event_id.desc())
+    )
     return (
-        select(events, PlaceEvent.former_name, *(getattr(Place, name) for name in _PLACE_FIELDS))
-        .join_from(events, PlaceEvent, PlaceEvent.id == events.c.event_id)
+        select(func.coalesce(cast(items, Text), "[]"))
+        .select_from(events)
+        .join(PlaceEvent, PlaceEvent.id == events.c.event_id)
         .join(Place, Place.id == PlaceEvent.place_id)
-        .order_by(events.c.debut_at.desc(), events.c.event_id.desc())
     )
 
 
@@ -85,21 +112,11 @@ _EVENTS_QUERY = _build_item_query(
 )
 
 
-def _build_feed_items(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[FeedItem]:
-    return _feed_items_adapter.validate_python(
-        {
-            "event_id": event_id,
-            "debut_at": debut_at,
-            "state": state,
-            "former_name": former_name,
-            "place": dict(zip(_PLACE_FIELDS, place_values, strict=True)),
-            "areas": [
-                {"area_id": area_id, "distance_m": distance_m}
-                for area_id, distance_m in zip(area_ids, distances_m, strict=True)
-            ],
-        }
-        for event_id, debut_at, state, area_ids, distances_m, former_name, *place_values in rows
-    )
+async def _load_items(
+    session: AsyncSession, query: Select[str], parameters: dict[str, Any]
+) -> list[FeedItem]:
+    result = await session.execute(query, parameters)
+    return _feed_items_adapter.validate_json(result.scalar_one())
 
 
 async def get_feed_page(
@@ -113,10 +130,10 @@ async def get_feed_page(
         "cursor_event_id": cursor.event_id,
         "limit": limit + 1,
     }
-    rows = (await session.execute(_PAGE_QUERY, parameters)).all()
-    items = _build_feed_items(rows[:limit])
-    if len(rows) <= limit:
+    items = await _load_items(session, _PAGE_QUERY, parameters)
+    if len(items) <= limit:
         return FeedPage(items=items, next_cursor=None)
+    items.pop()
     next_cursor = FeedCursor(items[-1].debut_at, items[-1].event_id)
     return FeedPage(items=items, next_cursor=next_cursor.format())
 
@@ -126,4 +143,4 @@ async def get_feed_items(
 ) -> list[FeedItem]:
     """Return the sync set's items among `event_ids`, newest first, withdrawn ones included."""
     parameters = {"sync_set_id": sync_set_id, "event_ids": list(event_ids), "limit": len(event_ids)}
-    return _build_feed_items((await session.execute(_EVENTS_QUERY, parameters)).all())
+    return await _load_items(session, _EVENTS_QUERY, parameters)

@@ -15,7 +15,6 @@ from awning.upsert import upsert_instances
 _IS_SAME_EVENT = and_(
     Opening.sync_set_id == PlaceFlag.sync_set_id, Opening.event_id == PlaceFlag.event_id
 )
-FLAG_HAS_OPENING = exists().where(_IS_SAME_EVENT)
 
 
 def build_place_not_found_error(event_id: int) -> ApiError:
@@ -91,7 +90,7 @@ async def get_place_flag_views(session: AsyncSession, sync_set_id: str) -> list[
         .where(
             PlaceFlag.sync_set_id == sync_set_id,
             or_(PlaceFlag.hidden, is_reported),
-            FLAG_HAS_OPENING,
+            exists().where(_IS_SAME_EVENT),
         )
         .order_by(PlaceFlag.event_id.desc())
     )
