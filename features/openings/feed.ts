@@ -19,6 +19,7 @@ import {
   selectFeed,
 } from './feedSlice';
 
+const NEXT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 200;
 /** Lets the first cards render before the tail's parsing occupies the thread. */
 const TAIL_DELAY_MS = 500;
@@ -158,7 +159,7 @@ const appendNextPage =
       return dispatch(readTail());
     }
     const page =
-      nextCursor && (await dispatch(fetchPage(nextCursor, MAX_PAGE_SIZE / 2)));
+      nextCursor && (await dispatch(fetchPage(nextCursor, NEXT_PAGE_SIZE)));
     if (page) {
       dispatch(
         feedItemsReplaced({
