@@ -1,6 +1,6 @@
 import './global.css';
 
-import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
+import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -12,9 +12,10 @@ import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {ToastProvider} from './src/components/Toast';
 import {AppNavigation} from './src/navigation/AppNavigation';
 import type {Services} from './src/services/types';
+import {useIsDarkScheme} from './src/theme/colors';
 
 export function App({services}: {services: Services}) {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkScheme();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -48,7 +48,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={() => onClose()}
-          className="grow"
+          className="grow outline-none"
           style={{minHeight: insets.top}}
         />
         <FadeIn style={styles.panel}>

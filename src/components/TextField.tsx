@@ -10,8 +10,8 @@ export function FieldError({message}: {message: string}) {
     <View
       role="alert"
       aria-live="polite"
-      className="mt-1.5 flex-row items-center gap-1.5">
-      <Icon name="alert-circle" size={15} color="danger" />
+      className="mt-1.5 flex-row items-start gap-1.5">
+      <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="detail" color="danger" className="flex-1">
         {message}
       </Text>
@@ -64,7 +64,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={`min-h-[46px] min-w-0 flex-1 px-3.5 py-2.5 text-foreground outline-0 ${className}`}
+          className={`min-h-[46px] min-w-0 flex-1 px-3.5 py-2.5 text-foreground outline-none ${className}`}
           {...props}
         />
         {counter ? (

@@ -1,12 +1,11 @@
 import {DefaultTheme, type Theme} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {useColorScheme} from 'react-native';
 
-import {useColors} from '../theme/colors';
+import {useColors, useIsDarkScheme} from '../theme/colors';
 
 /** Maps the tokens to the colours that show between screens during a transition. */
 export function useNavigationTheme(): Theme {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkScheme();
   const colors = useColors();
   return useMemo(
     () => ({

@@ -1,4 +1,5 @@
-import {useColorScheme, type ViewStyle} from 'react-native';
+import {useSyncExternalStore} from 'react';
+import {Appearance, type ViewStyle} from 'react-native';
 
 import tokens from './tokens.json';
 
@@ -8,9 +9,22 @@ export type ColorName = keyof Colors;
 const TINT_OPACITY = 0.14;
 const TINT_BORDER_OPACITY = 0.35;
 
+function subscribeToAppearance(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/** Used in place of `useColorScheme`, which misses changes in react-native-web. */
+export function useIsDarkScheme(): boolean {
+  return useSyncExternalStore(
+    subscribeToAppearance,
+    () => Appearance.getColorScheme() === 'dark',
+  );
+}
+
 /** Returns the current scheme's colours, for props that take no class name. */
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? tokens.dark : tokens.light;
+  return useIsDarkScheme() ? tokens.dark : tokens.light;
 }
 
 /** Appends `opacity`, from 0 to 1, to a `#RRGGBB` colour. */

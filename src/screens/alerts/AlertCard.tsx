@@ -1,13 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
-import type {PushSummary} from '../../api/generated';
+import type {PushKind, PushSummary} from '../../api/generated';
 import {Card, PressableCard} from '../../components/Card';
+import type {IconName} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {Text} from '../../components/Text';
 import {useServices} from '../../services/ServicesContext';
+import type {ColorName} from '../../theme/colors';
 import {formatTime} from '../../utils/dates';
-import {PUSH_KIND_DETAILS} from './pushKinds';
+
+interface PushKindDetails {
+  label: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+const PUSH_KIND_DETAILS: Record<PushKind, PushKindDetails> = {
+  opening: {label: 'Opening', icon: 'storefront', color: 'success'},
+  heads_up: {label: 'Heads-up', icon: 'calendar-star', color: 'warning'},
+  digest: {
+    label: 'Digest',
+    icon: 'newspaper-variant',
+    color: 'accentForeground',
+  },
+  test: {label: 'Test', icon: 'bell-ring', color: 'foregroundSecondary'},
+};
 
 const CARD_CLASSES = 'flex-row items-start gap-3.5 p-3.5';
 

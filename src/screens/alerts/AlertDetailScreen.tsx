@@ -18,7 +18,6 @@ import {useServices} from '../../services/ServicesContext';
 import {formatDay, formatTime} from '../../utils/dates';
 import {formatCount} from '../../utils/text';
 import {FeedRow} from '../feed/FeedRow';
-import {PUSH_KIND_DETAILS} from './pushKinds';
 
 function AlertPlaces({push}: {push: PushDetail}) {
   const now = useNow();
@@ -88,7 +87,7 @@ export function AlertDetailScreen({route}: RootScreenProps<'AlertDetail'>) {
   return (
     <Screen>
       <StackHeader
-        title={push ? PUSH_KIND_DETAILS[push.kind].label : 'Alert'}
+        title={push?.kind === 'digest' ? 'Digest' : 'Alert'}
       />
       {push ? (
         <AlertPlaces push={push} />

@@ -83,7 +83,7 @@ function OpeningCardView({entry, now, areaId, isHighlighted}: Props) {
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('PlaceDetail', getDetailParams(entry))}
-      className="flex-row items-center gap-3.5 p-3.5"
+      className="flex-row items-center gap-3.5 px-3.5 py-3"
       style={{
         borderColor: isHighlighted ? colors.accentForeground : colors.border,
       }}>
@@ -104,7 +104,7 @@ function OpeningCardView({entry, now, areaId, isHighlighted}: Props) {
           )}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text variant="cardTitle" numberOfLines={2} className="shrink">
+          <Text variant="cardTitle" numberOfLines={3} className="shrink">
             {name}
           </Text>
           {isSoon && <Badge label="Soon" color="warning" />}

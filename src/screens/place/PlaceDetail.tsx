@@ -7,6 +7,7 @@ import {useAppSelector} from '../../../redux/hooks';
 import {Button} from '../../components/Button';
 import {AreaMap} from '../../components/map/AreaMap';
 import {BottomBar, Screen} from '../../components/Screen';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useScrolledPast} from '../../hooks/useScrolledPast';
 import {useServices} from '../../services/ServicesContext';
 import {getPlaceName} from '../../utils/places';
@@ -16,7 +17,6 @@ import {getMapsUrl} from './placeLinks';
 import {PlaceStats} from './PlaceStats';
 import {PlaceTitle} from './PlaceTitle';
 import {PlaceToolbar, TOOLBAR_HEIGHT} from './PlaceToolbar';
-import {useOpenUrl} from './useOpenUrl';
 
 /** The map's height below the status bar. */
 const MAP_HEIGHT = 244;

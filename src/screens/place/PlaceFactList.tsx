@@ -2,11 +2,11 @@ import {useState} from 'react';
 
 import type {PlaceEntry} from '../../../features/openings/entries';
 import {ListGroup, ListRow} from '../../components/ListRow';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {formatDistance} from '../../utils/distance';
 import {getPlaceFacts} from './placeFacts';
 import {getOpenStreetMapUrl} from './placeLinks';
 import {SourceTagsSheet} from './SourceTagsSheet';
-import {useOpenUrl} from './useOpenUrl';
 
 export function PlaceFactList({entry: {place, areas}}: {entry: PlaceEntry}) {
   const openUrl = useOpenUrl();
