@@ -3,17 +3,20 @@
 import json
 from collections import deque
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import datetime, timedelta
 from enum import StrEnum
 from pathlib import Path
 from typing import Any, NamedTuple
 from urllib.parse import parse_qs
 
+import httpx
 from fastapi import APIRouter, FastAPI, Request, Response
 from fastapi.responses import HTMLResponse
 from pydantic_core import to_json
 
 from awning.clock import Clock
+from awning.context import Context
 from dev.fake_overpass_query import Query, parse_query
 
 INTERPRETER_PATH = "/api/interpreter"
@@ -81,6 +84,12 @@ class FakeOverpass:
         app.include_router(self.router)
         return app
 
+    def connect(self, context: Context) -> Context:
+        """Return a copy of `context` whose HTTP client reaches this fake without a socket."""
+        transport = httpx.ASGITransport(self.create_app())
+        client = httpx.AsyncClient(transport=transport, headers=context.http_client.headers)
+        return replace(context, http_client=client)
+
     def get_elements(self) -> list[RawElement]:
         return [element.raw for element in self._elements.values()]
 
@@ -104,8 +113,12 @@ class FakeOverpass:
             self.put_element(element)
 
     def load_file(self, path: Path) -> None:
-        """Replace the elements with those of an Overpass JSON file."""
-        self.replace_elements(json.loads(path.read_bytes())["elements"])
+        """Replace the elements with those of an Overpass JSON file, except incomplete ones."""
+        self.replace_elements(
+            element
+            for element in json.loads(path.read_bytes())["elements"]
+            if "timestamp" in element and element.get("center", element).keys() >= {"lat", "lon"}
+        )
 
     def add_element(
         self,

@@ -40,6 +40,10 @@ def get_values(tags: dict[str, str], key: str) -> set[str]:
     return {value.strip() for value in tags[key].split(";")} - {""}
 
 
+def is_vacant(tags: dict[str, str]) -> bool:
+    return any(VACANT in get_values(tags, key) for key in VENUE_KEYS)
+
+
 def has_wine_tags(tags: dict[str, str]) -> bool:
     words = normalize_text(f"{tags.get('name', '')} {tags.get('cuisine', '')}").split()
     return (
@@ -69,7 +73,7 @@ def classify_tags(tags: dict[str, str]) -> tuple[Category, Lifecycle] | None:
     if category := get_category(tags, ""):
         return category, Lifecycle.ACTIVE
     closed_category = get_prefixed_category(tags, CLOSED_PREFIXES)
-    if any(VACANT in get_values(tags, key) for key in VENUE_KEYS):
+    if is_vacant(tags):
         return closed_category or Category.SHOP, Lifecycle.CLOSED
     if category := get_prefixed_category(tags, PLANNED_PREFIXES):
         return category, Lifecycle.PLANNED

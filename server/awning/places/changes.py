@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 from awning.openings.matching import WatchWindow
 from awning.places.dates import get_local_date, parse_period
 from awning.places.models import Place
-from awning.places.names import do_names_match, get_first_value
+from awning.places.names import do_names_match, get_first_value, is_translation
 from awning.places.states import is_preopening, is_present
 
 ESTABLISHED_AGE = timedelta(days=90)
@@ -82,7 +82,11 @@ def is_new_business(place: Place, previous: PlaceSnapshot) -> bool:
         return False
     # Only `name` is compared, because a stale `brand` would hide a real change.
     name = get_first_value(place.tags, "name")
-    return bool(name and previous.last_name and not do_names_match(name, previous.last_name))
+    if not name or not previous.last_name:
+        return False
+    return not do_names_match(name, previous.last_name) and not is_translation(
+        previous.tags, place.tags
+    )
 
 
 def get_edit_window(change: PlaceChange) -> WatchWindow:

@@ -9,6 +9,7 @@ from awning.places.categories import CLOSED_PREFIXES, PLANNED_PREFIXES
 from awning.text import APOSTROPHES, normalize_text
 
 MIN_SIMILARITY_PERCENT = 80
+MIN_WORD_SIMILARITY_PERCENT = 90
 MIN_CONTAINED_LENGTH = 5
 
 LOCALIZED_NAME_KEY_PATTERN = re.compile(r"name:[a-z]{2,3}(?:[-_]\w+)?")
@@ -44,6 +45,11 @@ def get_localized_name_keys(tags: dict[str, str]) -> list[str]:
     return sorted(keys, key=lambda key: (key != "name:en", key))
 
 
+def get_other_names(tags: dict[str, str]) -> set[str]:
+    keys = (*get_localized_name_keys(tags), "int_name", "official_name")
+    return {tags[key] for key in keys if key in tags}
+
+
 def get_display_name(tags: dict[str, str]) -> str | None:
     return get_first_value(tags, "name") or get_first_value(
         tags, *PLANNED_NAME_KEYS, *get_localized_name_keys(tags), "brand"
@@ -57,9 +63,21 @@ def get_distinctive_words(name: str) -> list[str]:
     return [word for word in words if word not in IGNORED_WORDS] or text.split() or [name]
 
 
+def get_letters(name: str) -> str:
+    return normalize_text(name).replace(" ", "") or name
+
+
 def get_numbers(text: str) -> set[tuple[int, ...]]:
     """Return each run of digits, in any script, as its digit values."""
     return {tuple(map(unicodedata.decimal, digits)) for digits in re.findall(r"\d+", text)}
+
+
+def are_words_contained(words: list[str], other_words: list[str]) -> bool:
+    """Return whether each of `words` is in `other_words`, allowing a typo in a long word."""
+    return all(
+        any(fuzz.ratio(word, other) >= MIN_WORD_SIMILARITY_PERCENT for other in other_words)
+        for word in words
+    )
 
 
 def do_names_match(first_name: str | None, second_name: str | None) -> bool:
@@ -72,8 +90,19 @@ def do_names_match(first_name: str | None, second_name: str | None) -> bool:
         return False
     shorter, longer = sorted(("".join(first), "".join(second)), key=len)
     return (
-        set(first) <= set(second)
-        or set(second) <= set(first)
+        are_words_contained(first, second)
+        or are_words_contained(second, first)
         or (len(shorter) >= MIN_CONTAINED_LENGTH and shorter in longer)
         or fuzz.ratio(shorter, longer) >= MIN_SIMILARITY_PERCENT
+        or get_letters(first_name) == get_letters(second_name)
+    )
+
+
+def is_translation(previous_tags: dict[str, str], tags: dict[str, str]) -> bool:
+    """Return whether an edit only swapped `name` with another name of the same business."""
+    previous_names = get_other_names(previous_tags)
+    # A name that the edit left alone may be stale, so only the added ones count.
+    added_names = get_other_names(tags) - previous_names
+    return any(do_names_match(tags.get("name"), name) for name in previous_names) or any(
+        do_names_match(previous_tags.get("name"), name) for name in added_names
     )

@@ -64,7 +64,7 @@ async def get_area_places(
         .where(is_in_area, ~is_preopening)
         .group_by(Place.category)
     )
-    counts = {counted_category: count for counted_category, count in count_rows}
+    counts = dict(count_rows.all())
     return AreaPlacesPage(
         places=places[:limit],
         next_offset=offset + limit if len(places) > limit else None,

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.bulk import build_bulk_insert, is_any_of
+from awning.places.categories import is_vacant
 from awning.places.changes import (
     CellHistory,
     PlaceChange,
@@ -16,6 +17,7 @@ from awning.places.changes import (
 )
 from awning.places.elements import Element, build_place_values
 from awning.places.models import Lifecycle, Place
+from awning.places.names import get_first_value
 
 INSERT_BATCH_SIZE = 2000
 
@@ -87,7 +89,7 @@ async def partition_elements(
 async def insert_baseline_places(
     session: AsyncSession, elements: list[Element], cells: Mapping[int, CellHistory], now: datetime
 ) -> dict[str, dict[str, Any]]:
-    """Insert in bulk the unseen places that cannot be news. Return the column values of the rest."""
+    """Insert in bulk the unseen places that cannot be news. Return the others' column values."""
     candidates = {}
     for start in range(0, len(elements), INSERT_BATCH_SIZE):
         rows = []
@@ -121,7 +123,7 @@ def update_place(place: Place, element: Element, cell: CellHistory, now: datetim
         for name, value in values.items():
             setattr(place, name, value)
         place.deleted_at = None
-        # The name of a closed place is often a placeholder, such as "To let".
-        if place.lifecycle is Lifecycle.CLOSED or place.last_name is None:
+        # The name of a vacant unit is often a placeholder, such as "To let".
+        if not get_first_value(element.tags, "name") or is_vacant(element.tags):
             place.last_name = previous.last_name or place.last_name
     return PlaceChange(place, previous, cell, element.timestamp)

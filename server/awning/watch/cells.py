@@ -80,7 +80,7 @@ async def get_request_times(
         .where(is_any_of(AreaCell.cell_id, cell_ids))
         .group_by(AreaCell.cell_id)
     )
-    return {cell_id: watched_since for cell_id, watched_since in rows}
+    return dict(rows.all())
 
 
 async def get_watching_set_ids(session: AsyncSession, cell_ids: Collection[int]) -> Sequence[str]:

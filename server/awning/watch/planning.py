@@ -5,9 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import IntEnum
 
-from awning.watch.grid import TILE_SIZE
 from awning.watch.models import Cell
-from awning.watch.regions import Region, get_block_size, merge_cells
+from awning.watch.regions import Region, merge_cells
 
 # Covers edits that reach Overpass after edits with a later timestamp.
 CURSOR_OVERLAP = timedelta(minutes=10)
@@ -73,7 +72,8 @@ def plan_fetches(
     for region in merge_cells({cell_id: timeout_counts[cell_id] for cell_id in cursors}):
         if not region.cell_ids.isdisjoint(stale_cell_ids):
             fetches.append(Fetch(FetchKind.REFRESH, {region: None}, is_paid(region)))
-        elif get_block_size(timeout_counts[min(region.cell_ids)]) < TILE_SIZE:
+        elif any(timeout_counts[cell_id] for cell_id in region.cell_ids):
+            # Sent alone, so that a second timeout splits only the region that causes it.
             fetches.append(build_incremental_fetch([region]))
         else:
             batched_regions.append(region)

@@ -87,7 +87,7 @@ async def get_place_counts(
         .group_by(Area.id)
     )
     place_counts |= dict.fromkeys(stale_area_ids, 0)
-    place_counts |= {area_id: place_count for area_id, place_count in counted_rows}
+    place_counts |= dict(counted_rows.all())
     rows = [
         {
             "area_id": area_id,
