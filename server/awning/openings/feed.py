@@ -28,6 +28,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from awning.areas.models import Area
 from awning.openings.models import Opening, OpeningState
 from awning.openings.schemas import FeedItem, FeedPage
 from awning.places.models import Place, PlaceEvent
@@ -70,6 +71,10 @@ def _build_item_query(*conditions: ColumnElement[bool]) -> Select[str]:
     """Group a sync set's openings by event, and join the places only after applying `limit`."""
     area = _build_json_object(area_id=Opening.area_id, distance_m=Opening.distance_m)
     areas = func.json_agg(aggregate_order_by(area, Opening.distance_m, Opening.area_id))
+    # A poll that runs while an area is being deleted can still write openings to it.
+    deleted_area_ids = select(Area.id).where(
+        Area.sync_set_id == bindparam("sync_set_id"), Area.deleted_at.is_not(None)
+    )
     events = (
         select(
             Opening.event_id,
@@ -78,6 +83,7 @@ def _build_item_query(*conditions: ColumnElement[bool]) -> Select[str]:
             areas.label("areas"),
         )
         .where(Opening.sync_set_id == bindparam("sync_set_id"), *conditions)
+        .where(Opening.area_id.not_in(deleted_area_ids))
         .group_by(Opening.debut_at, Opening.event_id)
         .order_by(Opening.debut_at.desc(), Opening.event_id.desc())
         .limit(bindparam("limit"))

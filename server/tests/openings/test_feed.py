@@ -96,6 +96,12 @@ async def test_withdrawn_and_expired_openings_are_omitted(session, area, get_pag
     assert get_names(await get_page()) == ["Day 89"]
 
 
+async def test_opening_written_to_a_deleted_area_is_omitted(session, sync_set, get_page):
+    await create_opening(session, await create_area(session, sync_set, deleted_at=START_TIME))
+
+    assert get_names(await get_page()) == []
+
+
 async def test_hidden_item_is_included(client, session, member, area, get_page):
     opening = await create_opening(session, area)
     await session.commit()

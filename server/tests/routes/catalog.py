@@ -63,6 +63,10 @@ ROUTES = [
 ]
 
 
+def get_route_name(route):
+    return route.name
+
+
 @dataclass(frozen=True)
 class Tenant:
     """A sync set with `row_count` rows of each kind."""

@@ -3,15 +3,17 @@ from sqlalchemy import select
 
 from awning.models import metadata
 from tests.api_helpers import delete_device, get_error, join_member
-from tests.routes.catalog import PUBLIC_ROUTE_NAMES, ROUTES, build_request, create_tenant
+from tests.routes.catalog import (
+    PUBLIC_ROUTE_NAMES,
+    ROUTES,
+    build_request,
+    create_tenant,
+    get_route_name,
+)
 
 HEADER_NAMES = {"syncCode": "Authorization", "deviceToken": "X-Device-Token"}
 PRIVATE_ROUTES = [route for route in ROUTES if route.name not in PUBLIC_ROUTE_NAMES]
 CODE_ROUTES = [route for route in ROUTES if "syncCode" in route.security_schemes]
-
-
-def get_route_name(route):
-    return route.name
 
 
 async def read_all_rows(session):

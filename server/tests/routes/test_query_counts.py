@@ -1,10 +1,10 @@
 import pytest
 from sqlalchemy import event
 
-from tests.routes.catalog import ROUTES, build_request, create_tenant
+from tests.routes.catalog import ROUTES, build_request, create_tenant, get_route_name
 
 
-@pytest.mark.parametrize("route", ROUTES, ids=lambda route: route.name)
+@pytest.mark.parametrize("route", ROUTES, ids=get_route_name)
 async def test_query_count_is_the_same_for_2_and_12_rows(app, client, session, route):
     statements = []
 
