@@ -90,8 +90,9 @@ export function createDevServerClient(apiUrl: string) {
     getPushes: async () => (await getStatus()).pushes,
     /** Deletes all data and sets the clock to `time`, by default the real time. */
     reset: (time?: string) => request('POST', '/reset', {time}),
-    /** Replaces all data with the demo set, whose history ends at the clock's time. */
-    loadDemo: () => request('POST', '/demo', {syncCode: DEMO_SYNC_CODE}),
+    /** Replaces all data with the demo set, whose history ends at `time`, by default the clock's. */
+    loadDemo: (time?: string) =>
+      request('POST', '/demo', {syncCode: DEMO_SYNC_CODE, time}),
     setPlan: (plan: Plan, options?: {expiresInDays?: number}) =>
       request('PUT', '/plan', {plan, ...options}),
     addArea: (area: AreaOptions) => request('POST', '/areas', area),

@@ -1,9 +1,11 @@
 import {type Conditions, DEFAULT_CONDITIONS} from '../conditions';
 import {DEMO_SYNC_CODE} from '../demoSyncCode';
-import {ActionButton, ControlRow, Hint, Section} from './controls';
+import {type Action, ActionButton, ControlRow, Hint, Section} from './controls';
 import type {SectionProps} from './types';
 
-export function DataSection({device}: SectionProps) {
+export function DataSection({device, conditions}: SectionProps) {
+  const {server} = device;
+
   async function reinstallApp(changes?: Partial<Conditions>) {
     await device.conditions.update({
       ...DEFAULT_CONDITIONS,
@@ -13,9 +15,19 @@ export function DataSection({device}: SectionProps) {
     device.restart();
   }
 
+  /** Keeps the running app from syncing with a database that no longer knows it. */
+  async function runOffline(action: Action) {
+    await device.conditions.update({isOffline: true});
+    try {
+      await action();
+    } catch (error) {
+      await device.conditions.update({isOffline: conditions.isOffline});
+      throw error;
+    }
+  }
+
   async function loadDemo() {
-    await device.server.reset();
-    await device.server.loadDemo();
+    await runOffline(() => server.loadDemo(new Date().toISOString()));
     await reinstallApp({
       permissions: {notifications: 'granted'},
       pendingSetup: {type: 'member', syncCode: DEMO_SYNC_CODE},
@@ -23,7 +35,7 @@ export function DataSection({device}: SectionProps) {
   }
 
   async function resetAll() {
-    await device.server.reset();
+    await runOffline(() => server.reset());
     await reinstallApp();
   }
 

@@ -3,6 +3,7 @@ import {ScrollView} from 'react-native';
 
 import {Banner} from '../../src/components/Banner';
 import type {DevDevice} from '../devDevice';
+import {AddedPlacesSection} from './AddedPlacesSection';
 import {BillingSection} from './BillingSection';
 import {ClockSection} from './ClockSection';
 import {ConditionsSection} from './ConditionsSection';
@@ -19,6 +20,7 @@ const SECTIONS = [
   PushesSection,
   ConditionsSection,
   BillingSection,
+  AddedPlacesSection,
 ];
 
 /** Controls the dev server and the device's stand-ins, in the preview and on a phone. */

@@ -1,9 +1,7 @@
 import {addDays, lightFormat} from 'date-fns';
 import {useState} from 'react';
-import {View} from 'react-native';
 
 import type {Category} from '../../src/api/generated';
-import {ListRow} from '../../src/components/ListRow';
 import {CATEGORY_DETAILS} from '../../src/theme/categories';
 import {ActionButton, Choice, ControlRow, Hint, Section} from './controls';
 import type {SectionProps} from './types';
@@ -20,8 +18,8 @@ export function PlacesSection({device: {server}, status}: SectionProps) {
     return (
       <Section title="Places">
         <Hint>
-          Save an area in the app, or load the demo set. Then add places to it
-          here.
+          Save an area in the app, then add places to it here. The fake search
+          knows a few streets, such as Auguststraße, Baker Street and Broadway.
         </Hint>
       </Section>
     );
@@ -52,7 +50,7 @@ export function PlacesSection({device: {server}, status}: SectionProps) {
         value={area.name}
         onChange={setAreaName}
       />
-      <Choice
+      <Choice<Category>
         label="Category"
         options={area.categories.map(value => ({
           value,
@@ -73,23 +71,6 @@ export function PlacesSection({device: {server}, status}: SectionProps) {
           action={() => addPlace(futureDate)}
         />
       </ControlRow>
-      {[...status.places].reverse().map(({id, name, openingDate}) => (
-        <ListRow
-          key={id}
-          icon="map-marker"
-          title={name ?? id}
-          subtitle={openingDate ? `Opening date ${openingDate}` : undefined}
-          trailing={
-            <View>
-              <ActionButton
-                label="Delete"
-                accessibilityLabel={`Delete ${name ?? id}`}
-                action={() => server.deletePlace(id)}
-              />
-            </View>
-          }
-        />
-      ))}
     </Section>
   );
 }

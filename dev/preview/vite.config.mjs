@@ -18,6 +18,7 @@ const extensions = [
 const moduleTypes = {'.js': 'jsx'};
 
 // ReanimatedSwipeable calls useAnimatedStyle without a dependency array, which requires this Babel plugin.
+// App code passes dependency arrays, so the slow transform is limited to that library.
 const workletsPlugin = {
   name: 'worklets',
   transform: {

@@ -18,6 +18,7 @@ import type {
   Plan,
 } from '../../src/api/generated';
 import {captureState} from './screenshots';
+import {installTimerHook, withLongTimersPaused} from './timers';
 
 interface StartOptions {
   permissions?: Conditions['permissions'];
@@ -207,10 +208,11 @@ export class AppDriver {
   }
 
   capture(name: string) {
-    return captureState(this.page, name);
+    return withLongTimersPaused(this.page, () => captureState(this.page, name));
   }
 
   private async start(conditions: Partial<Conditions>, link?: string) {
+    await installTimerHook(this.page);
     await this.page.addInitScript(
       ([key, value]) => {
         if (localStorage.getItem(key) === null) {

@@ -26,7 +26,6 @@ interface WorkerFixtures {
   serverProcess: DevServerProcess;
 }
 
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverProcess: [
     async ({}, provide) => {

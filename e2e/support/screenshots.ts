@@ -21,7 +21,12 @@ async function waitForStableLayout(page: Page) {
     const waitForFrame = () => new Promise(requestAnimationFrame);
     await document.fonts.ready;
     let previousMarkup;
-    while (previousMarkup !== document.body.innerHTML) {
+    // The limit is for animations that change the markup without end.
+    for (
+      let count = 0;
+      count < 10 && previousMarkup !== document.body.innerHTML;
+      count++
+    ) {
       previousMarkup = document.body.innerHTML;
       await waitForFrame();
       await Promise.allSettled(
@@ -31,7 +36,10 @@ async function waitForStableLayout(page: Page) {
           .map(animation => animation.finished),
       );
       await waitForFrame();
-      await waitForFrame();
+      // React renders in tasks of its own, which run before an idle callback.
+      await new Promise(resolve =>
+        requestIdleCallback(resolve, {timeout: 2000}),
+      );
     }
   });
 }

@@ -48,11 +48,10 @@ class Demo(Schema):
         return area["lat"], area["lon"]
 
 
-async def load_demo(environment: DevEnvironment, sync_code: str) -> None:
-    """Replace all data with the demo set. The clock ends where it started."""
+async def load_demo(environment: DevEnvironment, sync_code: str, end_time: datetime) -> None:
+    """Replace all data with the demo set, and leave the clock at `end_time`."""
     require_fake_overpass(environment)
     demo = Demo.model_validate_json(DEMO_PATH.read_bytes())
-    end_time = environment.clock.now()
     await environment.reset(end_time - HISTORY_DURATION)
 
     former_place_ids = {

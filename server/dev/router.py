@@ -56,7 +56,7 @@ async def reset_data(body: schemas.ResetRequest, environment: Environment) -> No
 @router.post("/demo")
 async def create_demo(body: schemas.DemoRequest, environment: Environment) -> None:
     async with environment.pause_worker():
-        await load_demo(environment, body.sync_code)
+        await load_demo(environment, body.sync_code, body.time or environment.clock.now())
 
 
 @router.put("/plan")

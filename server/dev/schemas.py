@@ -17,6 +17,7 @@ class ResetRequest(Schema):
 
 class DemoRequest(Schema):
     sync_code: str
+    time: AwareDatetime | None = None
 
 
 class PlanRequest(Schema):
