@@ -6,7 +6,7 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, TableValuedAlias, and_, delete, select, update
+from sqlalchemy import ColumnElement, TableValuedAlias, and_, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.models import Alert, AlertKind, AlertSettings, DeliveryMode, UnnamedEvent
@@ -30,22 +30,27 @@ class AlertRequest:
 async def load_schedules(
     session: AsyncSession, sync_set_ids: Collection[str]
 ) -> dict[str, AlertSchedule]:
+    columns = (
+        SyncSet.plan,
+        SyncSet.timezone,
+        AlertSettings.mode,
+        AlertSettings.digest_time,
+        AlertSettings.preopening,
+        AlertSettings.quiet_enabled,
+        AlertSettings.quiet_start,
+        AlertSettings.quiet_end,
+    )
+    # Most sync sets have equal schedules, so grouping leaves few rows to decode.
     rows = await session.execute(
-        select(
-            SyncSet.id,
-            SyncSet.plan,
-            SyncSet.timezone,
-            AlertSettings.mode,
-            AlertSettings.digest_time,
-            AlertSettings.preopening,
-            AlertSettings.quiet_enabled,
-            AlertSettings.quiet_start,
-            AlertSettings.quiet_end,
-        )
+        select(func.json_agg(SyncSet.id), *columns)
         .join(AlertSettings)
         .where(is_any_of(SyncSet.id, sync_set_ids))
+        .group_by(*columns)
     )
-    return {row[0]: AlertSchedule(*row[1:]) for row in rows}
+    schedules: dict[str, AlertSchedule] = {}
+    for row in rows:
+        schedules |= dict.fromkeys(row[0], AlertSchedule(*row[1:]))
+    return schedules
 
 
 async def enqueue_alerts(
@@ -55,7 +60,6 @@ async def enqueue_alerts(
     if not requests:
         return
     schedules = await load_schedules(session, {request.sync_set_id for request in requests})
-    # Most sync sets have equal schedules.
     get_cached_due_time = cache(get_due_time)
     rows = []
     for request in requests:
@@ -78,9 +82,15 @@ async def enqueue_alerts(
     await wake_job(session, WakeableJob.CREATE_PUSHES)
 
 
-def match_pending_alerts(recordset: TableValuedAlias) -> ColumnElement[bool]:
-    key_conditions = (column == recordset.c[column.name] for column in Alert.__table__.primary_key)
-    return and_(Alert.push_id.is_(None), *key_conditions)
+def match_pending_alerts(
+    recordset: TableValuedAlias, rows: Sequence[dict[str, Any]]
+) -> ColumnElement[bool]:
+    return and_(
+        *(column == recordset.c[column.name] for column in Alert.__table__.primary_key),
+        Alert.push_id.is_(None),
+        # Redundant, but the planner has no statistics on `recordset` and would scan the table.
+        is_any_of(Alert.sync_set_id, {row["sync_set_id"] for row in rows}),
+    )
 
 
 async def update_alerts(session: AsyncSession, rows: Sequence[dict[str, Any]]) -> None:
@@ -90,7 +100,7 @@ async def update_alerts(session: AsyncSession, rows: Sequence[dict[str, Any]]) -
         names = [name for name in rows[0] if not Alert.__table__.c[name].primary_key]
         await session.execute(
             update(Alert)
-            .where(match_pending_alerts(recordset))
+            .where(match_pending_alerts(recordset, rows))
             .values({name: recordset.c[name] for name in names})
             .execution_options(synchronize_session=False)
         )
@@ -100,7 +110,7 @@ async def delete_alerts(session: AsyncSession, keys: Sequence[dict[str, Any]]) -
     if keys:
         await session.execute(
             delete(Alert)
-            .where(match_pending_alerts(build_recordset(Alert, keys)))
+            .where(match_pending_alerts(build_recordset(Alert, keys), keys))
             .execution_options(synchronize_session=False)
         )
 

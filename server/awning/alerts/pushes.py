@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import Any
 
 from nanoid import generate
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.models import (
@@ -119,15 +119,17 @@ async def store_pushes(session: AsyncSession, pushes: dict[str, PushSummary]) ->
         return
     rows = [dict(push, sync_set_id=sync_set_id) for sync_set_id, push in pushes.items()]
     await session.execute(build_bulk_insert(Push, rows))
-    recipients = (
-        select(Push.id, Device.id, Push.sent_at)
-        .join(Device, Device.sync_set_id == Push.sync_set_id)
-        .where(is_any_of(Push.id, [push.id for push in pushes.values()]))
-        .where(Device.push_token.is_not(None))
-        .with_for_update(of=Device, read=True, key_share=True)
+    devices = await session.execute(
+        select(Device.id, Device.sync_set_id)
+        .where(is_any_of(Device.sync_set_id, pushes), Device.push_token.is_not(None))
+        .with_for_update(read=True, key_share=True)
     )
-    columns = [Delivery.push_id, Delivery.device_id, Delivery.due_at]
-    await session.execute(insert(Delivery).from_select(columns, recipients))
+    deliveries = [
+        {"push_id": pushes[set_id].id, "device_id": device_id, "due_at": pushes[set_id].sent_at}
+        for device_id, set_id in devices
+    ]
+    if deliveries:
+        await session.execute(build_bulk_insert(Delivery, deliveries))
     await notify_changed(session, list(pushes), [Topic.PUSHES])
     await wake_job(session, WakeableJob.SEND_PUSHES)
 
