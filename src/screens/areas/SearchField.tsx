@@ -39,7 +39,7 @@ export function SearchField({label, onFocusChange, onSubmit, ...props}: Props) {
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
         onSubmitEditing={() => onSubmit?.()}
-        className="min-h-11 min-w-0 flex-1 px-2 py-2 text-[16px] text-foreground outline-0"
+        className="min-h-11 min-w-0 flex-1 px-2 py-2 text-[16px] text-foreground outline-none"
         {...props}
       />
       {props.value !== '' && (

@@ -59,7 +59,7 @@ export function AreaEditor({area}: {area: Area | undefined}) {
     Keyboard.dismiss();
     const {fields, errors} = draft.submit();
     if (!fields) {
-      formRef.current?.scrollToFirstError(errors);
+      formRef.current?.scrollToName();
       AccessibilityInfo.announceForAccessibility(
         Object.values(errors).join(' '),
       );
@@ -87,10 +87,12 @@ export function AreaEditor({area}: {area: Area | undefined}) {
         />
         <EditorMap
           circle={draft.circle}
+          error={draft.errors.center}
           height={mapHeight}
           onCenterChange={isReadOnly ? undefined : moveCenter}
         />
         <View
+          testID="area-form"
           className="flex-1 overflow-hidden rounded-t-3xl bg-background"
           style={{marginTop: formTop}}
           onTouchStart={() => setIsSearching(false)}>

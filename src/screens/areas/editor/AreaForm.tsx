@@ -4,10 +4,9 @@ import {ScrollView, View} from 'react-native';
 import {
   getNameLength,
   MAX_NAME_LENGTH,
-  type AreaFormErrors,
 } from '../../../../features/areas/areaForm';
 import {Banner} from '../../../components/Banner';
-import {FieldError, TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/TextField';
 import {CategoryField} from './CategoryField';
 import {RadiusField} from './RadiusField';
 import type {AreaDraft} from './useAreaDraft';
@@ -15,7 +14,8 @@ import type {AreaDraft} from './useAreaDraft';
 const SCROLL_MARGIN = 12;
 
 export interface AreaFormHandle {
-  scrollToFirstError(errors: AreaFormErrors): void;
+  /** Also reveals the errors of the name and the categories. */
+  scrollToName(): void;
 }
 
 interface Props {
@@ -41,17 +41,7 @@ export function AreaForm({
   const scrollToName = () =>
     scrollRef.current?.scrollTo({y: nameOffsetRef.current - SCROLL_MARGIN});
 
-  useImperativeHandle(ref, () => ({
-    scrollToFirstError({center, name}) {
-      if (center) {
-        scrollRef.current?.scrollTo({y: 0});
-      } else if (name) {
-        scrollToName();
-      } else {
-        scrollRef.current?.scrollToEnd();
-      }
-    },
-  }));
+  useImperativeHandle(ref, () => ({scrollToName}));
 
   return (
     <ScrollView
@@ -67,11 +57,6 @@ export function AreaForm({
           message="This area is paused, so it can't be edited. Delete another area or upgrade to resume it."
           className="mb-4"
         />
-      )}
-      {errors.center && (
-        <View className="-mt-1.5 mb-2">
-          <FieldError message={errors.center} />
-        </View>
       )}
       <RadiusField
         radiusM={values.radiusM}

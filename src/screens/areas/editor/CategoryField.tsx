@@ -39,6 +39,11 @@ export function CategoryField({selected, error, isDisabled, onChange}: Props) {
           />
         )}
       </View>
+      {error && (
+        <View className="-mt-1.5 mb-1">
+          <FieldError message={error} />
+        </View>
+      )}
       <View className="flex-row flex-wrap gap-x-2">
         {CATEGORIES.map(category => (
           <Chip
@@ -51,7 +56,6 @@ export function CategoryField({selected, error, isDisabled, onChange}: Props) {
           />
         ))}
       </View>
-      {error && <FieldError message={error} />}
     </View>
   );
 }

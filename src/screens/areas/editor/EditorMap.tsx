@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import {Icon} from '../../../components/Icon';
 import {AreaMap} from '../../../components/map/AreaMap';
 import type {Coordinates, MapCircle} from '../../../components/map/types';
 import {Text} from '../../../components/Text';
@@ -11,13 +12,14 @@ const FORM_OVERLAP = 24;
 
 interface Props {
   circle: MapCircle | null;
+  error: string | undefined;
   /** The height that stays visible above the form. */
   height: number;
   /** Omitted for a read-only area. */
   onCenterChange?: (center: Coordinates) => void;
 }
 
-export function EditorMap({circle, height, onCenterChange}: Props) {
+export function EditorMap({circle, error, height, onCenterChange}: Props) {
   const headerHeight = useHeaderHeight();
   return (
     <View
@@ -29,15 +31,23 @@ export function EditorMap({circle, height, onCenterChange}: Props) {
         insets={{top: headerHeight, bottom: FORM_OVERLAP}}
         onCenterChange={onCenterChange}
       />
-      {!circle && (
+      {(error || !circle) && (
         <View
           className="pointer-events-none absolute inset-x-5 items-center"
           style={{top: headerHeight}}>
-          <Text
-            variant="detailStrong"
-            className="mt-2 overflow-hidden rounded-lg bg-surface px-2.5 py-1 text-center">
-            Where should we look?
-          </Text>
+          <View
+            aria-live="polite"
+            className={`mt-2 flex-row items-center gap-1.5 rounded-lg border bg-surface px-2.5 py-1 ${
+              error ? 'border-danger' : 'border-surface'
+            }`}>
+            {error && <Icon name="alert-circle" size={15} color="danger" />}
+            <Text
+              variant="detailStrong"
+              color={error ? 'danger' : 'foreground'}
+              className="shrink">
+              {error ?? 'Where should we look?'}
+            </Text>
+          </View>
         </View>
       )}
       {onCenterChange && (

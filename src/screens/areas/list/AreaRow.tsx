@@ -34,7 +34,14 @@ export function AreaRow({area, now}: Props) {
   const navigation = useNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isSwipingRef = useRef(false);
 
+  // The card moves with a mouse pointer, so releasing a swipe also clicks it.
+  const openOverview = () => {
+    if (!isSwipingRef.current) {
+      navigation.navigate('AreaOverview', {areaId: area.id});
+    }
+  };
   const cancelDeletion = () => {
     setIsConfirming(false);
     swipeableRef.current?.close();
@@ -46,11 +53,17 @@ export function AreaRow({area, now}: Props) {
         ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderDeleteHint}
+        onSwipeableOpenStartDrag={() => {
+          isSwipingRef.current = true;
+        }}
+        onSwipeableClose={() => {
+          isSwipingRef.current = false;
+        }}
         onSwipeableWillOpen={() => setIsConfirming(true)}>
         <AreaCard
           area={area}
           now={now}
-          onPress={() => navigation.navigate('AreaOverview', {areaId: area.id})}
+          onPress={openOverview}
           onDelete={() => setIsConfirming(true)}
         />
       </Swipeable>

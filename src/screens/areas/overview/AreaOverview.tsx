@@ -93,7 +93,7 @@ export function AreaOverview({area}: {area: Area}) {
               />
             </View>
             <View className="px-5">
-              <SectionLabel>Already here</SectionLabel>
+              {!area.paused && <SectionLabel>Already here</SectionLabel>}
             </View>
             {(counts.length > 0 || places.isFiltered) && (
               <PlaceFilters

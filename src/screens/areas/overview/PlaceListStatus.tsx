@@ -55,14 +55,7 @@ function RowsSkeleton() {
   );
 }
 
-function describeUnavailability(area: Area): NoticeProps {
-  if (area.paused) {
-    return {
-      icon: 'lock',
-      title: 'Not watched',
-      message: 'Its places will be listed again when this area resumes.',
-    };
-  }
+function describeWait(area: Area): NoticeProps {
   return area.isOnServer
     ? {
         icon: 'radar',
@@ -86,8 +79,11 @@ interface Props {
 export function PlaceListStatus({area, places, onEdit}: Props) {
   const hasItems = places.items.length > 0;
 
+  if (area.paused) {
+    return null;
+  }
   if (!places.isAvailable) {
-    return <Notice {...describeUnavailability(area)} />;
+    return <Notice {...describeWait(area)} />;
   }
   if (places.error) {
     const isOffline = getFailure(places.error).code === 'offline';
