@@ -16,7 +16,7 @@ const VARIANTS = {
     textVariant: 'button',
   },
   secondary: {
-    className: 'min-h-11 bg-surface-raised px-3',
+    className: 'min-h-11 border border-border bg-surface-raised px-2',
     color: 'foreground',
     textVariant: 'control',
   },

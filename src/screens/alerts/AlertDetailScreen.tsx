@@ -86,9 +86,7 @@ export function AlertDetailScreen({route}: RootScreenProps<'AlertDetail'>) {
   const push = query.currentData;
   return (
     <Screen>
-      <StackHeader
-        title={push?.kind === 'digest' ? 'Digest' : 'Alert'}
-      />
+      <StackHeader title={push?.kind === 'digest' ? 'Digest' : 'Alert'} />
       {push ? (
         <AlertPlaces push={push} />
       ) : (

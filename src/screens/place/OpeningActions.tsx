@@ -60,7 +60,7 @@ export function OpeningActions({eventId, place}: Props) {
             label="Hide"
             icon="eye-off-outline"
             variant="secondary"
-            className="min-w-[40%] grow"
+            className="min-w-[47%] grow"
             onPress={hidePlace}
           />
         )}
@@ -69,7 +69,7 @@ export function OpeningActions({eventId, place}: Props) {
             label="Report wrong"
             icon="flag-outline"
             variant="secondary"
-            className="min-w-[40%] grow"
+            className="min-w-[47%] grow"
             onPress={() => setIsReporting(true)}
           />
         )}

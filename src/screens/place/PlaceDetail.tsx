@@ -1,4 +1,4 @@
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {selectArea} from '../../../features/areas/areas';
@@ -11,6 +11,7 @@ import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useScrolledPast} from '../../hooks/useScrolledPast';
 import {useServices} from '../../services/ServicesContext';
 import {getPlaceName} from '../../utils/places';
+import {BookmarkButton} from './BookmarkButton';
 import {OpeningActions} from './OpeningActions';
 import {PlaceFactList} from './PlaceFactList';
 import {getMapsUrl} from './placeLinks';
@@ -18,17 +19,16 @@ import {PlaceStats} from './PlaceStats';
 import {PlaceTitle} from './PlaceTitle';
 import {PlaceToolbar, TOOLBAR_HEIGHT} from './PlaceToolbar';
 
-/** The map's height below the status bar. */
-const MAP_HEIGHT = 244;
+/** The share of the window's height that the map takes below the status bar. */
+const MAP_HEIGHT_RATIO = 0.29;
 
 export function PlaceDetail({entry}: {entry: PlaceEntry}) {
   const {eventId, place} = entry;
   const {device} = useServices();
   const openUrl = useOpenUrl();
   const insets = useSafeAreaInsets();
-  const {isScrolled, scrollProps} = useScrolledPast(
-    MAP_HEIGHT - TOOLBAR_HEIGHT,
-  );
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const {isScrolled, scrollProps} = useScrolledPast(mapHeight - TOOLBAR_HEIGHT);
   const nearestArea = useAppSelector(state =>
     selectArea(state, entry.areas[0]?.areaId),
   );
@@ -36,12 +36,12 @@ export function PlaceDetail({entry}: {entry: PlaceEntry}) {
 
   return (
     <Screen isFullBleed>
-      <PlaceToolbar entry={entry} name={name} isOpaque={isScrolled} />
+      <PlaceToolbar place={place} name={name} isOpaque={isScrolled} />
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...scrollProps}>
-        <View style={{height: insets.top + MAP_HEIGHT}}>
+        <View style={{height: insets.top + mapHeight}}>
           <AreaMap
             label={`Map of ${name}`}
             circle={nearestArea ?? null}
@@ -60,11 +60,15 @@ export function PlaceDetail({entry}: {entry: PlaceEntry}) {
         </View>
       </ScrollView>
       <BottomBar>
-        <Button
-          label="Open in maps"
-          icon="directions"
-          onPress={() => openUrl(getMapsUrl(place, name, device.platform))}
-        />
+        <View className="flex-row items-center gap-3">
+          <Button
+            label="Open in maps"
+            icon="directions"
+            className="flex-1"
+            onPress={() => openUrl(getMapsUrl(place, name, device.platform))}
+          />
+          <BookmarkButton entry={entry} />
+        </View>
       </BottomBar>
     </Screen>
   );

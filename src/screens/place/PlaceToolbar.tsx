@@ -1,13 +1,7 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import type {PlaceEntry} from '../../../features/openings/entries';
-import {
-  placeSaved,
-  placeUnsaved,
-  selectIsPlaceSaved,
-} from '../../../features/openings/savedPlacesSlice';
-import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import type {PlaceView} from '../../api/generated';
 import {BackButton} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
@@ -17,51 +11,22 @@ import {getShareMessage} from './placeLinks';
 
 export const TOOLBAR_HEIGHT = 60;
 
-function BookmarkButton({entry}: {entry: PlaceEntry}) {
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const isSaved = useAppSelector(state =>
-    selectIsPlaceSaved(state, entry.place.id),
-  );
-
-  const save = () => {
-    dispatch(placeSaved(entry));
-    showToast({message: 'Saved. Find it under Saved in your feed.'});
-  };
-  const unsave = () => {
-    dispatch(placeUnsaved(entry.place.id));
-    showToast({
-      message: 'Removed from Saved',
-      action: {label: 'Undo', onPress: () => dispatch(placeSaved(entry))},
-    });
-  };
-
-  return (
-    <IconButton
-      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-      color={isSaved ? 'accentForeground' : 'foreground'}
-      label={isSaved ? 'Remove from Saved' : 'Save place'}
-      onPress={isSaved ? unsave : save}
-    />
-  );
-}
-
 interface Props {
-  entry: PlaceEntry;
+  place: PlaceView;
   name: string;
   /** Covers the content that scrolls under the toolbar, and shows the name. */
   isOpaque: boolean;
 }
 
 /** The buttons that float over the map. */
-export function PlaceToolbar({entry, name, isOpaque}: Props) {
+export function PlaceToolbar({place, name, isOpaque}: Props) {
   const {share} = useServices();
   const showToast = useToast();
   const insets = useSafeAreaInsets();
 
   const sharePlace = () =>
     share
-      .shareText(getShareMessage(entry.place, name))
+      .shareText(getShareMessage(place, name))
       .catch(() =>
         showToast({message: "We couldn't share this place.", isError: true}),
       );
@@ -82,7 +47,6 @@ export function PlaceToolbar({entry, name, isOpaque}: Props) {
         className="ml-1 flex-1">
         {isOpaque ? name : ''}
       </Text>
-      <BookmarkButton entry={entry} />
       <IconButton icon="share-variant" label="Share" onPress={sharePlace} />
     </View>
   );

@@ -88,7 +88,7 @@ export function ReportSheet({isVisible, onSubmit, onClose}: Props) {
       </View>
       <TextField
         label="Note (optional)"
-        placeholder="Anything that helps us check"
+        placeholder="What did you find?"
         multiline
         value={note}
         onChangeText={setNote}
