@@ -1,7 +1,12 @@
+import {availableParallelism} from 'node:os';
+
 import {defineConfig} from '@playwright/test';
 
 import {CHROMIUM_ARGUMENTS, findChromium} from './e2e/support/chromium';
 import {PHONE_VIEWPORT} from './e2e/support/screenshots';
+
+// Each worker's dev server opens up to 25 of the 100 connections that PostgreSQL allows by default.
+const MAX_WORKER_COUNT = 3;
 
 // Workers inherit the variable, so each run has one directory and concurrent runs share none.
 process.env.E2E_RUN_ID ??= String(process.pid);
@@ -10,6 +15,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: `artifacts/test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
+  workers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

@@ -23,6 +23,8 @@ export async function startDevServer(): Promise<DevServerProcess> {
       env: {...process.env, OSM_FILE: '', OVERPASS_URL: '', NOMINATIM_URL: ''},
     },
   );
+  // A worker that exits without its teardown must not leave the server and its database.
+  process.once('exit', () => child.kill());
   const exit = once(child, 'close');
   const logLines: string[] = [];
   const takeLog = () => logLines.splice(0).join('\n');
