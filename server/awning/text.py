@@ -8,6 +8,7 @@ import unicodedata
 ACCENT_PATTERN = re.compile("[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\ufe00-\ufe0f]")
 APOSTROPHES = "'’‘ʼ`´"
 APOSTROPHE_TABLE = str.maketrans("", "", APOSTROPHES)
+ELISION_PATTERN = re.compile(rf"\b(?:l|d|dell|all)[{APOSTROPHES}]", re.IGNORECASE)
 # Letters that Unicode does not decompose into a base letter and an accent.
 LETTER_TABLE = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
 
@@ -21,3 +22,8 @@ def normalize_text(text: str) -> str:
         for character in unicodedata.normalize("NFC", unaccented)
     )
     return " ".join("".join(characters).split())
+
+
+def split_words(text: str) -> list[str]:
+    """Return the normalized words of `text`, without elided articles such as the French l'."""
+    return normalize_text(ELISION_PATTERN.sub(" ", text)).split()

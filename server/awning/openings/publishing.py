@@ -3,6 +3,7 @@
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime, time
+from functools import cache
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
@@ -163,12 +164,17 @@ async def insert_openings(
         for event_id, publication in publications.items()
         if publication.window is not None
     }
+
+    @cache
+    def get_initial_state(event_id: int, time_zone: str) -> OpeningState:
+        return get_opening_state(publications[event_id], None, time_zone, now)
+
     created: SetOpenings = {}
     rows = []
     for match in await match_areas(session, windows):
         publication = publications[match.event_id]
         key = (match.event_id, match.sync_set_id)
-        state = get_opening_state(publication, None, match.time_zone, now)
+        state = get_initial_state(match.event_id, match.time_zone)
         if (
             key in unchanged
             or state is OpeningState.WITHDRAWN

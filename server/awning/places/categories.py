@@ -1,7 +1,7 @@
 """The mapping from OpenStreetMap tags to a category and a lifecycle."""
 
 from awning.places.models import Category, Lifecycle
-from awning.text import normalize_text
+from awning.text import split_words
 
 VENUE_KEYS = ("amenity", "shop", "leisure", "tourism")
 PLANNED_PREFIXES = ("construction", "planned", "proposed")
@@ -26,11 +26,11 @@ FOOD_AND_DRINK = frozenset(
 )
 
 WINE_WORDS = frozenset(
-    normalize_text(
+    split_words(
         "wine wines winebar wein weinbar weinstube weinlokal vinothek vin vins vinbar vino vinos "
         "vini vinho vinhos enoteca vinoteca vineria vinoteka wijn wijnbar winiarnia viinibaari "
         "вино винный винотека ワイン ワインバー 와인 와인바"
-    ).split()
+    )
 )
 
 
@@ -45,7 +45,7 @@ def is_vacant(tags: dict[str, str]) -> bool:
 
 
 def has_wine_tags(tags: dict[str, str]) -> bool:
-    words = normalize_text(f"{tags.get('name', '')} {tags.get('cuisine', '')}").split()
+    words = split_words(f"{tags.get('name', '')} {tags.get('cuisine', '')}")
     return (
         "wine" in get_values(tags, "bar")
         or not get_values(tags, "drink:wine").isdisjoint({"yes", "served"})

@@ -34,6 +34,10 @@ async def load_current_events(
     return {event.place_id: event for event in await session.scalars(query)}
 
 
+def is_arrival(change: PlaceChange) -> bool:
+    return change.previous is None or is_new_business(change.place, change.previous)
+
+
 async def detect_events(
     session: AsyncSession,
     changes: Sequence[PlaceChange],
@@ -51,7 +55,7 @@ async def detect_events(
         events=await load_current_events(session, place_ids),
         duplicates=duplicates,
         creation_windows=creation_windows,
-        unvisited_ids={change.place.id for change in changes if change.previous is None},
+        unvisited_ids={change.place.id for change in changes if is_arrival(change)},
     )
     # Removals go last, so that an element that replaces a removed one takes its event first.
     for change in sorted(changes, key=lambda change: not is_present(change.place)):
@@ -69,7 +73,7 @@ class EventDetector:
     events: dict[str, PlaceEvent]
     duplicates: Mapping[str, list[Place]]
     creation_windows: Mapping[str, WatchWindow]
-    # Unseen places that come later in the response. They are not yet anyone's duplicate.
+    # Arrivals that come later in the response. They are not yet anyone's duplicate.
     unvisited_ids: set[str]
     publications: dict[PlaceEvent, Publication] = field(default_factory=dict)
 
@@ -85,14 +89,16 @@ class EventDetector:
         elif previous.name is None and self.is_known_under_first_name(place):
             self.cancel_event(place)
         else:
-            self.adopt_from_duplicate(place)
-            self.update_business(place, change)
+            self.apply_edit(change)
+
+    def apply_edit(self, change: PlaceChange) -> None:
+        self.adopt_from_duplicate(change.place)
+        self.update_business(change.place, change)
 
     def apply_unseen(self, change: PlaceChange) -> None:
         place = change.place
         if self.get_duplicates(place):
-            self.adopt_from_duplicate(place)
-            self.update_business(place, change)
+            self.apply_edit(change)
             return
         self.update_pending_state(place)
         window = get_unseen_window(change, self.creation_windows.get(place.id), self.now)
@@ -103,6 +109,9 @@ class EventDetector:
         place = change.place
         self.cancel_event(place)
         place.last_name = get_first_value(place.tags, "name")
+        if self.get_duplicates(place):
+            self.apply_edit(change)
+            return
         self.update_pending_state(place)
         if change.cell.is_baseline:
             return

@@ -6,7 +6,7 @@ import unicodedata
 from rapidfuzz import fuzz
 
 from awning.places.categories import CLOSED_PREFIXES, PLANNED_PREFIXES
-from awning.text import APOSTROPHES, normalize_text
+from awning.text import normalize_text, split_words
 
 MIN_SIMILARITY_PERCENT = 80
 MIN_WORD_SIMILARITY_PERCENT = 90
@@ -15,7 +15,6 @@ MIN_CONTAINED_LENGTH = 5
 LOCALIZED_NAME_KEY_PATTERN = re.compile(r"name:[a-z]{2,3}(?:[-_]\w+)?")
 FORMER_NAME_KEYS = ("name", *(f"{prefix}:name" for prefix in CLOSED_PREFIXES), "old_name")
 PLANNED_NAME_KEYS = tuple(f"{prefix}:name" for prefix in PLANNED_PREFIXES)
-ELISION_PATTERN = re.compile(rf"\b(?:l|d|dell|all)[{APOSTROPHES}]", re.IGNORECASE)
 
 FUNCTION_WORDS = (
     "the a an and of at by le la les l du de des d et au aux chez der die das und zum zur am im "
@@ -27,7 +26,7 @@ GENERIC_WORDS = (
     "shop store boutique gallery galerie galleria кафе ресторан бар магазин кофейня καφέ "
     "εστιατόριο مقهى مطعم קפה מסעדת"
 )
-IGNORED_WORDS = frozenset(normalize_text(f"{FUNCTION_WORDS} {GENERIC_WORDS}").split())
+IGNORED_WORDS = frozenset(split_words(f"{FUNCTION_WORDS} {GENERIC_WORDS}"))
 # Generic words of scripts that put no space between words.
 UNSPACED_GENERIC_PATTERN = re.compile(
     "咖啡[馆館店厅廳]?|餐[厅廳]|酒吧|カフェ|レストラン|喫茶店?|居酒屋|카페|식당|ร้าน|คาเฟ่"
@@ -58,7 +57,7 @@ def get_display_name(tags: dict[str, str]) -> str | None:
 
 def get_distinctive_words(name: str) -> list[str]:
     """Return the words of `name` without articles and generic words, unless nothing is left."""
-    text = normalize_text(ELISION_PATTERN.sub(" ", name))
+    text = " ".join(split_words(name))
     words = UNSPACED_GENERIC_PATTERN.sub(" ", text).split()
     return [word for word in words if word not in IGNORED_WORDS] or text.split() or [name]
 

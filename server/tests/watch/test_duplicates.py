@@ -62,6 +62,20 @@ async def test_duplicate_of_a_place_beyond_the_cell_border_is_silent(watch):
     assert await watch.get_openings() == []
 
 
+@pytest.mark.parametrize("is_polled_between", [True, False])
+async def test_new_node_and_renamed_old_node_give_one_opening(watch, is_polled_between):
+    old_id = watch.add_old_place(build_cafe_tags("Fern"))
+    await watch.watch_area()
+    watch.add_place(build_cafe_tags("Kiln"), distance_m=210)
+    if is_polled_between:
+        await watch.poll()
+    watch.retag_place(old_id, build_cafe_tags("Kiln"))
+
+    await watch.poll()
+
+    assert await watch.get_states() == [("Kiln", "open")]
+
+
 async def test_first_name_that_reveals_a_duplicate_withdraws_the_opening(watch):
     watch.add_old_place(build_cafe_tags("Kiln"))
     await watch.watch_area()

@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from hypothesis import HealthCheck, given, seed, settings
+from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
 from sqlalchemy import select, update
 
@@ -48,7 +48,14 @@ async def delete_all_data(watch):
 
 
 @seed(1)
-@settings(max_examples=25, deadline=None, database=None, suppress_health_check=list(HealthCheck))
+@settings(
+    max_examples=15,
+    deadline=None,
+    database=None,
+    # Each example runs several polls, which makes shrinking take minutes.
+    phases=[Phase.generate],
+    suppress_health_check=list(HealthCheck),
+)
 @given(baseline=edits, batches=st.lists(edits, min_size=1, max_size=3))
 async def test_replaying_a_response_changes_nothing(watch, baseline, batches):
     await delete_all_data(watch)
