@@ -6,6 +6,8 @@ import {renderScreen} from '../../jest/renderScreen';
 import {buildErrorReply, type RecordedRequest} from '../../jest/ScriptedServer';
 import {useAddressSearch} from './useAddressSearch';
 
+jest.useFakeTimers();
+
 function SearchProbe() {
   const [text, setText] = useState('');
   const {status, results, submit} = useAddressSearch(text);

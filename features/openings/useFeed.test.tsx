@@ -11,6 +11,8 @@ import {renderScreen, type ScreenOptions} from '../../jest/renderScreen';
 import {setFeedReplies} from '../../jest/syncReplies';
 import {useFeed} from './useFeed';
 
+jest.useFakeTimers();
+
 const CAFES = buildFeedItems(300);
 const BAR = buildFeedItem({
   eventId: 999,
