@@ -202,9 +202,13 @@ export class AppDriver {
   }
 
   /** Leaves API requests under `path` unanswered, until the returned function is called. */
-  holdRequests(path: string) {
-    // Playwright continues the pending requests when their handler is removed.
-    return this.interceptRequests(path, () => {});
+  async holdRequests(path: string) {
+    let release: () => void;
+    const released = new Promise<void>(resolve => (release = resolve));
+    await this.interceptRequests(path, route =>
+      released.then(() => route.fallback()),
+    );
+    return async () => release();
   }
 
   capture(name: string) {
