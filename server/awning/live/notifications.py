@@ -3,6 +3,7 @@
 A notification is delivered when its transaction commits, and never if it rolls back.
 """
 
+import json
 from collections.abc import Iterable
 
 from pydantic import BaseModel
@@ -14,8 +15,10 @@ from awning.live.schemas import ChangedMessage, Topic
 
 CHANNEL = "awning_live"
 
+# A JSON parameter, because psycopg escapes the elements of an array one by one in Python.
 _NOTIFY_STATEMENT = text(
-    "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+    "SELECT pg_notify(:channel, payload) "
+    "FROM json_array_elements_text(CAST(:payloads AS json)) AS payload"
 )
 
 
@@ -34,7 +37,8 @@ class Notification(BaseModel):
 async def send_notifications(session: AsyncSession, notifications: Iterable[Notification]) -> None:
     payloads = [notification.model_dump_json(exclude_none=True) for notification in notifications]
     if payloads:
-        await session.execute(_NOTIFY_STATEMENT, {"channel": CHANNEL, "payloads": payloads})
+        parameters = {"channel": CHANNEL, "payloads": json.dumps(payloads)}
+        await session.execute(_NOTIFY_STATEMENT, parameters)
 
 
 async def notify_changed(

@@ -63,7 +63,7 @@ _FIRST_PAGE_CURSOR = FeedCursor(datetime.max.replace(tzinfo=UTC), 0)
 
 
 def _build_json_object(**values: SQLColumnExpression[Any]) -> ColumnElement[Any]:
-    pairs = ((literal_column(f"'{key}'"), value) for key, value in values.items())
+    pairs = ((literal_column(f"'{key}'", Text), value) for key, value in values.items())
     return func.json_build_object(*chain.from_iterable(pairs))
 
 
