@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {selectAreas} from '../../../features/areas/areas';
 import {selectSyncCode} from '../../../features/devices/devices';
@@ -121,6 +121,17 @@ describe('confirmation', () => {
     await screen.findByText('This device is now linked.');
     expect(selectAreas(store.getState())).toMatchObject([{name: 'Work'}]);
     expect(getRoute()).toMatchObject({name: 'Tabs', params: {screen: 'Areas'}});
+  });
+
+  test('keeps its wording while the new areas are loading', async () => {
+    const {server, store} = await renderJoin({snapshot});
+    server.setReplies('POST /sync', new Promise(() => {}));
+
+    await submitCode(OTHER_CODE);
+    await pressButton('Replace and join');
+
+    await waitFor(() => expect(selectAreas(store.getState())).toEqual([]));
+    expect(screen.getByRole('button', {name: 'Replace and join'})).toBeBusy();
   });
 
   test('returns to onboarding on a new device', async () => {

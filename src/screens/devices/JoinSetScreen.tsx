@@ -33,21 +33,20 @@ import {
 
 interface ValidatedSet extends SyncSetSummary {
   syncCode: string;
+  /** Counted at validation, because a join clears the areas before it completes. */
+  replacedAreaCount: number;
 }
 
-function describeJoin(summary: SyncSetSummary, localAreaCount: number): string {
-  const areas = formatCount(summary.areaCount, 'area');
-  const devices = formatCount(summary.deviceCount, 'device');
+function describeJoin(set: ValidatedSet): string {
+  const areas = formatCount(set.areaCount, 'area');
+  const devices = formatCount(set.deviceCount, 'device');
+  const planName = PLAN_DETAILS[set.plan].name;
+  const replacedAreas = formatCount(set.replacedAreaCount, 'area');
   const consequence =
-    localAreaCount > 0
-      ? `Joining replaces the ${formatCount(
-          localAreaCount,
-          'area',
-        )} and the alert settings on this device.`
+    set.replacedAreaCount > 0
+      ? `Joining replaces the ${replacedAreas} and the alert settings on this device.`
       : 'This device will share its areas, feed and alert settings.';
-  return `It has ${areas} and ${devices}, on the ${
-    PLAN_DETAILS[summary.plan].name
-  } plan. ${consequence}`;
+  return `It has ${areas} and ${devices}, on the ${planName} plan. ${consequence}`;
 }
 
 function describeLookupError(error: unknown): string {
@@ -91,7 +90,11 @@ export function JoinSetScreen({navigation}: RootScreenProps<'JoinSet'>) {
     try {
       const summary = await dispatch(fetchSyncSetSummary(syncCode));
       Keyboard.dismiss();
-      setValidatedSet({...summary, syncCode});
+      setValidatedSet({
+        ...summary,
+        syncCode,
+        replacedAreaCount: localAreaCount,
+      });
     } catch (error) {
       setErrorMessage(describeLookupError(error));
     }
@@ -143,9 +146,11 @@ export function JoinSetScreen({navigation}: RootScreenProps<'JoinSet'>) {
       {validatedSet && (
         <RequestSheet
           title="Join this set?"
-          message={describeJoin(validatedSet, localAreaCount)}
-          confirmLabel={localAreaCount > 0 ? 'Replace and join' : 'Join'}
-          isDestructive={localAreaCount > 0}
+          message={describeJoin(validatedSet)}
+          confirmLabel={
+            validatedSet.replacedAreaCount > 0 ? 'Replace and join' : 'Join'
+          }
+          isDestructive={validatedSet.replacedAreaCount > 0}
           onConfirm={() => confirmJoin(validatedSet)}
           onClose={() => setValidatedSet(null)}
         />

@@ -1,12 +1,13 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 
 import {onboardingCompleted} from '../../../features/settings/localSlice';
 import {useAppDispatch} from '../../../redux/hooks';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import type {RootScreenProps} from '../../navigation/types';
 import {Introduction} from './Introduction';
 import {PermissionStep} from './PermissionStep';
-import {ProgressHeader} from './ProgressHeader';
 
 const PERMISSION_NAMES = ['notifications', 'location'] as const;
 
@@ -25,10 +26,11 @@ function Permissions() {
 
   return (
     <>
-      <ProgressHeader
-        stepIndex={stepIndex}
-        stepCount={PERMISSION_NAMES.length}
-      />
+      <View className="mt-2 min-h-11 justify-center px-5">
+        <Text variant="overline" color="foregroundSecondary">
+          Almost there · {stepIndex + 1} of {PERMISSION_NAMES.length}
+        </Text>
+      </View>
       <PermissionStep key={name} name={name} onComplete={completeStep} />
     </>
   );

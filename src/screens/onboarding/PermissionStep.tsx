@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 
 import {enablePermission} from '../../../features/permissions/permissions';
 import {
@@ -21,7 +22,7 @@ const CONTENT = {
       icon: 'bell-ring',
       title: 'Never miss\nan opening',
       message:
-        'We only notify you about new places in your areas. You can set quiet hours whenever you like.',
+        'We only notify you about new places in your areas. You can set quiet hours too.',
     },
     granted: {
       icon: 'bell-check',
@@ -115,6 +116,8 @@ export function PermissionStep({name, onComplete}: Props) {
             onPress={requestPermission}
           />
         )}
+        {/* Keeps Continue where the request button was. */}
+        {status === 'granted' && <View className="h-11" />}
       </BottomBar>
     </>
   );

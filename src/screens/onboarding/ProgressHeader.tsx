@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 interface Props {
   stepIndex: number;
   stepCount: number;
-  onSkip?(): void;
+  onSkip(): void;
 }
 
 export function ProgressHeader({stepIndex, stepCount, onSkip}: Props) {
@@ -25,16 +25,14 @@ export function ProgressHeader({stepIndex, stepCount, onSkip}: Props) {
           />
         ))}
       </View>
-      {onSkip && (
-        <Pressable
-          role="button"
-          onPress={() => onSkip()}
-          className="min-h-11 min-w-11 items-end justify-center active:opacity-60">
-          <Text variant="bodyStrong" color="foregroundSecondary">
-            Skip
-          </Text>
-        </Pressable>
-      )}
+      <Pressable
+        role="button"
+        onPress={() => onSkip()}
+        className="min-h-11 min-w-11 items-end justify-center active:opacity-60">
+        <Text variant="bodyStrong" color="foregroundSecondary">
+          Skip
+        </Text>
+      </Pressable>
     </View>
   );
 }

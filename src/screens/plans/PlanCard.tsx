@@ -32,7 +32,10 @@ export function PlanCard({
   const {name, areaLimit, features} = PLAN_DETAILS[plan];
   const benefits = [`${areaLimit} areas`, ...features];
   const content = (
-    <View className="gap-1 px-3.5 py-3">
+    <View
+      className={`gap-1 px-3.5 py-3 ${
+        isSelected ? 'bg-accent-foreground/5' : 'bg-transparent'
+      }`}>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="heading">{name}</Text>
         {isCurrent && <Badge label="Current" color="success" />}
@@ -78,10 +81,8 @@ export function PlanCard({
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={() => onSelect()}
-      className={`rounded-2xl border active:opacity-70 ${
-        isSelected
-          ? 'border-accent-foreground bg-accent-foreground/10'
-          : 'border-border bg-surface'
+      className={`overflow-hidden rounded-2xl border bg-surface active:opacity-70 ${
+        isSelected ? 'border-accent-foreground' : 'border-border'
       }`}>
       {content}
     </Pressable>

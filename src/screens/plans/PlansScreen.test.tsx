@@ -90,6 +90,16 @@ describe('buying', () => {
     expect(context.getRoute()?.name).toBe('Tabs');
   });
 
+  test('Pro bought during Premium starts later', async () => {
+    const context = await renderPlans(buildPlanStatus('premium'));
+    acceptReceipts(context, buildPlanStatus('premium'));
+
+    await choosePlan(/^Pro/);
+    await pressButton('Switch to Pro');
+
+    expect(await screen.findByText(/when Premium ends/)).toBeOnTheScreen();
+  });
+
   test('blocks a second request while the store is working', async () => {
     const {services} = await renderPlans();
     services.billing.buy.mockReturnValue(new Promise(() => {}));

@@ -43,7 +43,7 @@ export function PurchaseBar({status, selectedPlan, canBuy}: Props) {
   }
 
   return (
-    <BottomBar hasBorder={false}>
+    <BottomBar>
       {selectedPlan === status.plan && status.willRenew ? (
         <Button
           label="Manage subscription"

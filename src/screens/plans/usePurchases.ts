@@ -9,6 +9,7 @@ import {
 } from '../../../features/plans/purchases';
 import {useAppDispatch} from '../../../redux/hooks';
 import type {RootState} from '../../../redux/store';
+import type {Plan} from '../../api/generated';
 import {useToast} from '../../components/Toast';
 import type {PaidPlan} from '../../services/types';
 import {PLAN_DETAILS} from './planText';
@@ -42,6 +43,27 @@ export const OUTCOME_TOASTS = {
   },
 } satisfies Record<Exclude<PurchaseOutcome, 'confirmed'>, unknown>;
 
+/** `boughtPlan` is null for a restore. `plan` is the plan in force after the outcome. */
+function describeOutcome(
+  outcome: PurchaseOutcome,
+  plan: Plan,
+  boughtPlan: PaidPlan | null,
+) {
+  if (outcome !== 'confirmed') {
+    return OUTCOME_TOASTS[outcome];
+  }
+  if (boughtPlan === 'pro' && plan === 'premium') {
+    return {message: 'Pro starts when Premium ends.', isError: false};
+  }
+  if (boughtPlan && boughtPlan !== plan) {
+    // The server accepted the receipt, and the sync that follows it failed.
+    return OUTCOME_TOASTS.pending;
+  }
+  return plan === 'free'
+    ? OUTCOME_TOASTS.nothingToRestore
+    : {message: `You're on ${PLAN_DETAILS[plan].name}.`, isError: false};
+}
+
 /** Buys and restores with a toast for each outcome. Both resolve to whether they succeeded. */
 export function usePurchases() {
   const dispatch = useAppDispatch();
@@ -49,33 +71,21 @@ export function usePurchases() {
   const showToast = useToast();
   const [activity, setActivity] = useState<Activity | null>(null);
 
-  async function trackPurchase(
-    newActivity: Activity,
-    purchase: Promise<PurchaseOutcome>,
-  ): Promise<boolean> {
-    setActivity(newActivity);
-    const outcome = await purchase;
+  async function runPurchase(boughtPlan: PaidPlan | null): Promise<boolean> {
+    setActivity(boughtPlan ? 'buying' : 'restoring');
+    const outcome = await dispatch(
+      boughtPlan ? buyPlan(boughtPlan) : restorePurchases(),
+    );
     setActivity(null);
     const {plan} = selectPlanStatus(store.getState());
-    if (outcome !== 'confirmed') {
-      showToast(OUTCOME_TOASTS[outcome]);
-      return outcome === 'pending';
-    }
-    if (plan !== 'free') {
-      showToast({message: `You're on ${PLAN_DETAILS[plan].name}.`});
-      return true;
-    }
-    // A restored receipt may have expired; after a purchase, only the sync is missing.
-    const isBuying = newActivity === 'buying';
-    showToast(OUTCOME_TOASTS[isBuying ? 'pending' : 'nothingToRestore']);
-    return isBuying;
+    const toast = describeOutcome(outcome, plan, boughtPlan);
+    showToast(toast);
+    return outcome !== 'cancelled' && !toast.isError;
   }
 
   return {
     activity,
-    buyPlan: (plan: PaidPlan) =>
-      trackPurchase('buying', dispatch(buyPlan(plan))),
-    restorePurchases: () =>
-      trackPurchase('restoring', dispatch(restorePurchases())),
+    buyPlan: (plan: PaidPlan) => runPurchase(plan),
+    restorePurchases: () => runPurchase(null),
   };
 }

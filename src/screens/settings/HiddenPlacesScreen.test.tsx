@@ -5,6 +5,8 @@ import {renderScreen} from '../../../jest/renderScreen';
 import type {PlaceFlagView} from '../../api/generated';
 import {HiddenPlacesScreen} from './HiddenPlacesScreen';
 
+jest.useFakeTimers();
+
 const KILN: PlaceFlagView = {
   eventId: 1,
   name: 'Kiln',
