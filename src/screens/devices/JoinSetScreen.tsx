@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
-import {selectAreaUsage} from '../../../features/areas/areas';
+import {selectAreas} from '../../../features/areas/areas';
 import {
   fetchSyncSetSummary,
   joinSyncSet,
@@ -33,19 +33,17 @@ import {
 
 interface ValidatedSet extends SyncSetSummary {
   syncCode: string;
-  /** Counted at validation, because a join clears the areas before it completes. */
-  replacedAreaCount: number;
+  /** Read at validation, because a join clears the areas before it completes. */
+  hasLocalAreas: boolean;
 }
 
 function describeJoin(set: ValidatedSet): string {
   const areas = formatCount(set.areaCount, 'area');
   const devices = formatCount(set.deviceCount, 'device');
   const planName = PLAN_DETAILS[set.plan].name;
-  const replacedAreas = formatCount(set.replacedAreaCount, 'area');
-  const consequence =
-    set.replacedAreaCount > 0
-      ? `Joining replaces the ${replacedAreas} and the alert settings on this device.`
-      : 'This device will share its areas, feed and alert settings.';
+  const consequence = set.hasLocalAreas
+    ? 'Joining replaces the areas and alert settings on this device.'
+    : 'This device will share its areas, feed and alert settings.';
   return `It has ${areas} and ${devices}, on the ${planName} plan. ${consequence}`;
 }
 
@@ -60,7 +58,7 @@ export function JoinSetScreen({navigation}: RootScreenProps<'JoinSet'>) {
   const showToast = useToast();
   const isOnboarded = useAppSelector(selectIsOnboarded);
   const currentSyncCode = useAppSelector(selectSyncCode);
-  const localAreaCount = useAppSelector(selectAreaUsage).count;
+  const hasLocalAreas = useAppSelector(selectAreas).length > 0;
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isValidating, setIsValidating] = useState(false);
@@ -93,7 +91,7 @@ export function JoinSetScreen({navigation}: RootScreenProps<'JoinSet'>) {
       setValidatedSet({
         ...summary,
         syncCode,
-        replacedAreaCount: localAreaCount,
+        hasLocalAreas,
       });
     } catch (error) {
       setErrorMessage(describeLookupError(error));
@@ -148,9 +146,9 @@ export function JoinSetScreen({navigation}: RootScreenProps<'JoinSet'>) {
           title="Join this set?"
           message={describeJoin(validatedSet)}
           confirmLabel={
-            validatedSet.replacedAreaCount > 0 ? 'Replace and join' : 'Join'
+            validatedSet.hasLocalAreas ? 'Replace and join' : 'Join'
           }
-          isDestructive={validatedSet.replacedAreaCount > 0}
+          isDestructive={validatedSet.hasLocalAreas}
           onConfirm={() => confirmJoin(validatedSet)}
           onClose={() => setValidatedSet(null)}
         />

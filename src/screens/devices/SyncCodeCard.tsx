@@ -58,19 +58,19 @@ export function SyncCodeCard({syncCode}: {syncCode: string}) {
         Anyone with this code can see your areas. Keep it to get them back on a
         new phone.
       </Text>
-      <View className="mt-3.5 flex-row gap-2.5 self-stretch">
+      <View className="mt-3.5 flex-row flex-wrap gap-2.5 self-stretch">
         <Button
           label="Copy"
           icon="content-copy"
           variant="secondary"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={copyCode}
         />
         <Button
           label="Share"
           icon="share-variant"
           variant="secondary"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={shareCode}
         />
       </View>

@@ -67,8 +67,8 @@ function TimeZoneNote({timezone}: {timezone: string}) {
   return (
     <Text variant="detail" color="foregroundSecondary" className="mt-2 px-1">
       {timezone === device.getTimeZone()
-        ? `Times are in ${zoneName} time.`
-        : `Times are in ${zoneName} time, set by the device whose time zone changed last.`}
+        ? `Time zone: ${zoneName}`
+        : `Time zone: ${zoneName}, set by the device whose zone changed last`}
     </Text>
   );
 }
@@ -100,7 +100,7 @@ export function AlertsSection() {
         {effectiveMode !== 'realtime' && (
           <>
             <ListRow
-              icon="email-newsletter"
+              icon="newspaper-variant-outline"
               title={DIGEST_ROWS[effectiveMode].title}
               subtitle={
                 nextDigestAt

@@ -28,17 +28,17 @@ function RejectedWrite({title, message, target}: RejectedWriteProps) {
         title={title}
         subtitle={message ?? undefined}
       />
-      <View className="mt-1 flex-row gap-2.5">
+      <View className="mt-1 flex-row flex-wrap gap-2.5">
         <Button
           label="Retry"
           variant="secondary"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => dispatch(writeRetried(target))}
         />
         <Button
           label="Discard"
           variant="secondary"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => dispatch(writeDiscarded(target))}
         />
       </View>

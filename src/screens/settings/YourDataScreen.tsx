@@ -33,8 +33,13 @@ const SECTIONS: Section[] = [
       {
         icon: 'storefront-outline',
         title: 'Your feed and alerts',
+        subtitle: 'What opened and what we sent you, for 90 days.',
+      },
+      {
+        icon: 'flag-outline',
+        title: 'What you hid or reported',
         subtitle:
-          'What opened, what we sent you, and what you hid or reported, for about 90 days. We read reports and their notes.',
+          'We can read your reports and their notes, and keep them for about 90 days.',
       },
       {
         icon: 'bell-outline',
@@ -48,10 +53,16 @@ const SECTIONS: Section[] = [
         subtitle:
           'The model, time zone, last visit and notification address of each, and your sync code, encrypted.',
       },
+      {
+        icon: 'history',
+        title: 'When you made changes',
+        subtitle:
+          'Only the time, for a year, so that no change is applied twice.',
+      },
     ],
   },
   {
-    label: 'Passes through',
+    label: 'Used along the way',
     rows: [
       {
         icon: 'magnify',
