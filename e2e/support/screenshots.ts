@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
-const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
+export const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
 
 /** The two audits cover both schemes and both sizes. Tests start in the last variant. */
 const VARIANTS = [

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlatList} from 'react-native';
+import {FlatList, useWindowDimensions} from 'react-native';
 
 import {selectAreas, selectAreaUsage} from '../../../features/areas/areas';
 import {selectPlanStatus} from '../../../features/plans/planStatus';
@@ -14,8 +14,12 @@ import {PLAN_DETAILS} from '../plans/planText';
 import {AreaRow} from './list/AreaRow';
 import {UsageCard} from './list/UsageCard';
 
+/** Below this height the full illustration would push the button off the screen. */
+const SHORT_WINDOW_HEIGHT = 680;
+
 export function AreasScreen() {
   const navigation = useNavigation();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const now = useNow();
   const areas = useAppSelector(selectAreas);
   const usage = useAppSelector(selectAreaUsage);
@@ -50,7 +54,7 @@ export function AreasScreen() {
         }
         ListEmptyComponent={
           <EmptyState
-            illustration={<RadarIllustration size={190} />}
+            illustration={<RadarIllustration size={isShort ? 96 : 190} />}
             title="No areas yet"
             message="Drop a pin, set a radius, and we'll watch it for new places."
             action={{label: 'Add an area', icon: 'plus', onPress: addArea}}

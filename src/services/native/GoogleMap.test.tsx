@@ -1,5 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {useColorScheme} from 'react-native';
+import {Appearance} from 'react-native';
 
 import tokens from '../../theme/tokens.json';
 import {GoogleMap} from './GoogleMap';
@@ -52,7 +52,7 @@ function renderMap(props, {isReady = true} = {}) {
 
 beforeEach(() => {
   mockAnimateCamera.mockClear();
-  useColorScheme.mockReturnValue('light');
+  jest.spyOn(Appearance, 'getColorScheme').mockReturnValue('light');
 });
 
 test('uses the Google provider without the Android toolbar', () => {
@@ -65,7 +65,7 @@ test('uses the Google provider without the Android toolbar', () => {
 });
 
 test.each(['light', 'dark'])('styles the map for the %s scheme', scheme => {
-  useColorScheme.mockReturnValue(scheme);
+  jest.spyOn(Appearance, 'getColorScheme').mockReturnValue(scheme);
 
   renderMap();
 

@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet, useColorScheme, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import MapView, {
   Circle,
   Marker,
@@ -26,7 +26,7 @@ import {
   normalizeCoordinates,
   WORLD_CENTER,
 } from '../../components/map/viewport';
-import {applyOpacity, useColors} from '../../theme/colors';
+import {applyOpacity, useColors, useIsDarkScheme} from '../../theme/colors';
 import {createMapStyle} from './googleMapStyle';
 
 const CENTER_ANCHOR = {x: 0.5, y: 0.5};
@@ -43,9 +43,8 @@ function toLatLng({lat, lon}: Coordinates): LatLng {
  * `tracksViewChanges` is on, so it is on only until they have been laid out.
  */
 function BitmapMarker({children, ...props}: MapMarkerProps) {
-  const colorScheme = useColorScheme();
-  const [drawnColorScheme, setDrawnColorScheme] =
-    useState<typeof colorScheme>();
+  const colorScheme = useIsDarkScheme() ? 'dark' : 'light';
+  const [drawnColorScheme, setDrawnColorScheme] = useState<string>();
   return (
     <Marker
       anchor={CENTER_ANCHOR}
@@ -64,6 +63,7 @@ function BitmapMarker({children, ...props}: MapMarkerProps) {
 function GoogleMapContent({size, ...props}: MapContentProps) {
   const {circle, markers = [], insets = NO_INSETS, onCenterChange} = props;
   const isEditable = onCenterChange !== undefined;
+  const isCompact = markers.length > 1;
   const colors = useColors();
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
   const isMotionReduced = useReducedMotion();
@@ -146,11 +146,11 @@ function GoogleMapContent({size, ...props}: MapContentProps) {
         </BitmapMarker>
       )}
       {markers.map(marker => (
-        <BitmapMarker key={marker.id} coordinate={toLatLng(marker)} zIndex={1}>
-          <PlaceMarker
-            category={marker.category}
-            isCompact={markers.length > 1}
-          />
+        <BitmapMarker
+          key={`${marker.id}:${isCompact}`}
+          coordinate={toLatLng(marker)}
+          zIndex={1}>
+          <PlaceMarker category={marker.category} isCompact={isCompact} />
         </BitmapMarker>
       ))}
       {isEditable && (

@@ -95,18 +95,17 @@ export function AreaEditor({area}: {area: Area | undefined}) {
           testID="area-form"
           className="flex-1 overflow-hidden rounded-t-3xl bg-background"
           style={{marginTop: formTop}}
-          onTouchStart={() => setIsSearching(false)}>
+          onStartShouldSetResponderCapture={() => {
+            // Any touch on the form closes the suggestions, and still reaches its target.
+            setIsSearching(false);
+            return false;
+          }}>
           <AreaForm
             ref={formRef}
             draft={draft}
             isReadOnly={isReadOnly}
             isNameFocused={isNameFocused}
-            onNameFocusChange={isFocused => {
-              setIsNameFocused(isFocused);
-              if (isFocused) {
-                setIsSearching(false);
-              }
-            }}>
+            onNameFocusChange={setIsNameFocused}>
             {area && (
               <Button
                 label="Delete this area"

@@ -38,6 +38,7 @@ export function LocateButton({onLocate}: Props) {
     } else {
       showToast({
         message: "We can't get your location. Search or drag the pin instead.",
+        isError: true,
       });
     }
   };

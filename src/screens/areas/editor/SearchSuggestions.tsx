@@ -16,6 +16,15 @@ import {Attribution} from '../Attribution';
 
 const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-3.5';
 
+/** Returns `label` without the leading `shortLabel` that the row's title already shows. */
+function getLabelRemainder({label, shortLabel}: GeocodeResult): string {
+  const prefix = `${shortLabel}, `;
+  if (label.startsWith(prefix)) {
+    return label.slice(prefix.length);
+  }
+  return label === shortLabel ? '' : label;
+}
+
 interface OptionProps {
   icon: IconName;
   title: string;
@@ -115,16 +124,17 @@ function Suggestions({text, search, coordinates, ...props}: Props) {
       <ScrollView keyboardShouldPersistTaps="handled">
         {search.results.map((result, index) => (
           <View key={index}>
+            {index > 0 && <Divider />}
             <Option
               icon="map-marker-outline"
               title={result.shortLabel}
-              subtitle={result.label === result.shortLabel ? '' : result.label}
+              subtitle={getLabelRemainder(result)}
               onPress={() => props.onSelectResult(result)}
             />
-            <Divider />
           </View>
         ))}
       </ScrollView>
+      <Divider />
       <Attribution className="px-3.5 py-2" />
     </>
   );
@@ -136,7 +146,7 @@ export function SearchSuggestions(props: Props) {
     return null;
   }
   return (
-    <Card className="mb-3 mt-2 shrink overflow-hidden shadow-lg">
+    <Card className="mb-3 mt-2 max-h-[380px] shrink overflow-hidden shadow-lg">
       <Suggestions {...props} />
     </Card>
   );

@@ -1,4 +1,4 @@
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import type {Area} from '../../../../features/areas/areas';
 import {
@@ -18,6 +18,8 @@ import {CATEGORIES, CATEGORY_DETAILS} from '../../../theme/categories';
 import {describeAreaScope, describeAreaStatus} from '../areaText';
 import {AreaThumbnail} from './AreaThumbnail';
 
+/** In a narrower window, counted in unscaled text points, the text needs the room. */
+const MIN_THUMBNAIL_WINDOW_WIDTH = 340;
 const DELETE_ACTION = [{name: 'delete', label: 'Delete'}];
 
 function RetryBadge() {
@@ -34,7 +36,7 @@ function AreaBadge({area}: {area: Area}) {
     );
   }
   if (area.paused) {
-    return <Badge label="Paused" color="foregroundSecondary" />;
+    return <Badge label="Paused" icon="lock" color="foregroundSecondary" />;
   }
   return area.recentOpeningCount > 0 ? (
     <Badge label={`${area.recentOpeningCount} new`} color="success" />
@@ -78,6 +80,7 @@ interface Props {
 export function AreaCard({area, now, onPress, onDelete}: Props) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const {width, fontScale} = useWindowDimensions();
   const scope = describeAreaScope(area);
   const status = describeAreaStatus(area, now);
   const label = [
@@ -108,8 +111,10 @@ export function AreaCard({area, now, onPress, onDelete}: Props) {
         onPress={onPress}
         onLongPress={onDelete}
         className="px-3.5 active:bg-surface-raised">
-        <View className="flex-row items-center gap-3.5 pb-3 pt-3.5">
-          <AreaThumbnail radiusM={area.radiusM} isPaused={area.paused} />
+        <View className="min-h-[82px] flex-row items-center gap-3.5 pb-3 pt-3.5">
+          {width / fontScale >= MIN_THUMBNAIL_WINDOW_WIDTH && (
+            <AreaThumbnail radiusM={area.radiusM} isPaused={area.paused} />
+          )}
           <View className="flex-1 gap-0.5">
             <Text variant="cardTitle" numberOfLines={3}>
               {area.name}
@@ -122,7 +127,7 @@ export function AreaCard({area, now, onPress, onDelete}: Props) {
         </View>
         <Divider />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 py-3">
-          <View className="flex-row gap-2">
+          <View className="shrink flex-row flex-wrap gap-2">
             {CATEGORIES.filter(name => area.categories.includes(name)).map(
               category => (
                 <Icon

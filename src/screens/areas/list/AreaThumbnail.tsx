@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 
 import {MAX_RADIUS_M} from '../../../../features/areas/areaForm';
-import {Icon} from '../../../components/Icon';
 import {useColors, useTintStyle} from '../../../theme/colors';
 
 const MIN_DIAMETER = 14;
@@ -13,8 +12,9 @@ interface Props {
 }
 
 export function AreaThumbnail({radiusM, isPaused}: Props) {
-  const borderColor = useColors().accentForeground;
-  const tintStyle = useTintStyle('accentForeground');
+  const colorName = isPaused ? 'foregroundSecondary' : 'accentForeground';
+  const color = useColors()[colorName];
+  const tintStyle = useTintStyle(colorName);
   // The square root keeps small radii apart without letting large ones overflow.
   const diameter =
     MIN_DIAMETER +
@@ -22,15 +22,17 @@ export function AreaThumbnail({radiusM, isPaused}: Props) {
 
   return (
     <View className="size-14 items-center justify-center rounded-[14px] bg-map-placeholder">
-      {isPaused ? (
-        <Icon name="lock" size={24} color="foregroundSecondary" />
-      ) : (
+      <View
+        className="items-center justify-center rounded-full border"
+        style={[
+          tintStyle,
+          {width: diameter, height: diameter, borderColor: color},
+        ]}>
         <View
-          className="items-center justify-center rounded-full border"
-          style={[tintStyle, {width: diameter, height: diameter, borderColor}]}>
-          <View className="size-[5px] rounded-full bg-accent-foreground" />
-        </View>
-      )}
+          className="size-[5px] rounded-full"
+          style={{backgroundColor: color}}
+        />
+      </View>
     </View>
   );
 }

@@ -15,7 +15,7 @@ interface Props {
 function describeLimit({isAtLimit, pausedCount}: Props): string | null {
   if (pausedCount > 0) {
     const areas = formatCount(pausedCount, 'more area is', 'more areas are');
-    return `${areas} paused. Delete some or upgrade to resume.`;
+    return `${areas} paused. Delete an area or upgrade to make room.`;
   }
   return isAtLimit ? 'Your plan has no room for another area.' : null;
 }

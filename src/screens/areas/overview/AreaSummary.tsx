@@ -83,6 +83,14 @@ export function AreaSummary({area, knownComingSoon}: Props) {
           </Text>
         </View>
       </Card>
+      {markers.length === 0 && !area.paused && (
+        <Text
+          variant="detail"
+          color="foregroundSecondary"
+          className="mt-2 px-1">
+          New openings will appear on this map.
+        </Text>
+      )}
       <PlaceSection title="Opened recently" items={recent} />
       <PlaceSection title="Coming soon" items={comingSoon} />
     </View>

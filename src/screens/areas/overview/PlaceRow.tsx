@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Pressable, View} from 'react-native';
 
-import {Icon} from '../../../components/Icon';
 import {CategoryTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {formatDistance} from '../../../utils/distance';
@@ -28,10 +27,7 @@ export function PlaceRow({item}: {item: PlaceItem}) {
           {item.detail}
         </Text>
       </View>
-      <View className="-mr-1 flex-row items-center">
-        <Text variant="detailStrong">{distance}</Text>
-        <Icon name="chevron-right" color="foregroundSecondary" />
-      </View>
+      <Text variant="detailStrong">{distance}</Text>
     </Pressable>
   );
 }
