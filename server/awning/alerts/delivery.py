@@ -12,13 +12,17 @@ from prometheus_client import Counter
 from sqlalchemy import ColumnElement, delete, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from awning.alerts.models import Delivery, Push
+from awning.alerts.models import Delivery, Push, PushKind
+from awning.alerts.outbox import load_schedules
 from awning.alerts.push_service import InvalidPushTokenError
+from awning.alerts.schedule import AlertSchedule, get_delivery_time
 from awning.alerts.schemas import PushPayload
 from awning.context import Context
 from awning.sync_sets.models import Device
 
 RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1), timedelta(minutes=5))
+# A delivery that quiet hours hold is checked this often, in case the settings have changed.
+HOLD_CHECK_INTERVAL = timedelta(minutes=5)
 CLAIM_SIZE = 100
 MAX_IN_FLIGHT_COUNT = 500
 # How long a batch may delay the next one. Slower sends continue in the background.
@@ -34,17 +38,18 @@ class Outcome(StrEnum):
     SENT = "sent"
     FAILED = "failed"
     INVALID_TOKEN = "invalid_token"
-    NO_RECIPIENT = "no_recipient"
+    SKIPPED = "skipped"
 
 
 @dataclass(frozen=True)
 class Attempt:
-    """`token` is None if the device has lost its token or left the sync set."""
+    """`token` is None if the device has lost it. `quiet_until` is set inside quiet hours."""
 
     device_id: str
     token: str | None
     payload: PushPayload
     failure_count: int
+    quiet_until: datetime | None
 
 
 class PushSender:
@@ -76,8 +81,8 @@ class PushSender:
             return await claim_deliveries(session, limit, now, now + lease)
 
     async def _send(self, attempt: Attempt) -> Outcome:
-        if attempt.token is None:
-            return Outcome.NO_RECIPIENT
+        if attempt.token is None or attempt.quiet_until is not None:
+            return Outcome.SKIPPED
         outcome = Outcome.SENT
         try:
             async with asyncio.timeout(self._context.settings.push_timeout_seconds):
@@ -125,17 +130,32 @@ async def claim_deliveries(
         .returning(Delivery.push_id, Delivery.device_id, Delivery.failure_count)
         .cte()
     )
-    is_member = (Device.id == claimed.c.device_id) & (Device.sync_set_id == Push.sync_set_id)
-    rows = await session.execute(
+    result = await session.execute(
         select(claimed.c.device_id, Device.push_token, Push, claimed.c.failure_count)
         .select_from(claimed)
         .join(Push, Push.id == claimed.c.push_id)
-        .outerjoin(Device, is_member)
+        .join(Device, Device.id == claimed.c.device_id)
     )
+    rows = result.all()
+    if not rows:
+        return []
+    schedules = await load_schedules(session, {row.Push.sync_set_id for row in rows})
     return [
-        Attempt(device_id, token, PushPayload.model_validate(push), failure_count)
+        Attempt(
+            device_id,
+            token,
+            PushPayload.model_validate(push),
+            failure_count,
+            get_quiet_until(push, schedules[push.sync_set_id], now),
+        )
         for device_id, token, push, failure_count in rows
     ]
+
+
+def get_quiet_until(push: Push, schedule: AlertSchedule, now: datetime) -> datetime | None:
+    """A retry or an outage can delay a push into quiet hours. A test push ignores them."""
+    delivery_time = get_delivery_time(now, schedule)
+    return delivery_time if delivery_time > now and push.kind is not PushKind.TEST else None
 
 
 def match_deliveries(attempts: Sequence[Attempt]) -> ColumnElement[bool]:
@@ -146,7 +166,7 @@ def match_deliveries(attempts: Sequence[Attempt]) -> ColumnElement[bool]:
 async def record_outcomes(
     session: AsyncSession, results: Sequence[tuple[Attempt, Outcome]], now: datetime
 ) -> None:
-    """Drop invalid tokens, schedule retries and delete the deliveries that are over."""
+    """Drop invalid tokens, postpone retries and held deliveries, and delete the others."""
     invalid_tokens = [
         (attempt.device_id, attempt.token)
         for attempt, outcome in results
@@ -158,17 +178,22 @@ async def record_outcomes(
         await session.execute(update(Device).where(has_invalid_token).values(push_token=None))
 
     finished: list[Attempt] = []
-    retries: defaultdict[int, list[Attempt]] = defaultdict(list)
+    # Keyed by the new failure count and due time.
+    postponed: defaultdict[tuple[int, datetime], list[Attempt]] = defaultdict(list)
     for attempt, outcome in results:
-        if outcome is Outcome.FAILED and attempt.failure_count < len(RETRY_DELAYS):
-            retries[attempt.failure_count].append(attempt)
+        failure_count = attempt.failure_count
+        if attempt.quiet_until is not None:
+            due_at = min(attempt.quiet_until, now + HOLD_CHECK_INTERVAL)
+            postponed[failure_count, due_at].append(attempt)
+        elif outcome is Outcome.FAILED and failure_count < len(RETRY_DELAYS):
+            postponed[failure_count + 1, now + RETRY_DELAYS[failure_count]].append(attempt)
         else:
             finished.append(attempt)
     if finished:
         await session.execute(delete(Delivery).where(match_deliveries(finished)))
-    for failure_count, attempts in retries.items():
+    for (failure_count, due_at), attempts in postponed.items():
         await session.execute(
             update(Delivery)
             .where(match_deliveries(attempts))
-            .values(failure_count=failure_count + 1, due_at=now + RETRY_DELAYS[failure_count])
+            .values(failure_count=failure_count, due_at=due_at)
         )

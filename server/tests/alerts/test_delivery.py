@@ -12,7 +12,8 @@ from awning.alerts.pushes import create_pushes
 from awning.sync_sets.models import Device
 from dev.fake_push import FakePush
 from tests.alerts.scenario import PUSH_TOKEN, create_scenario
-from tests.factories import create_device, create_sync_set
+from tests.api_helpers import join_member, register_member, sync_member
+from tests.factories import create_device
 
 
 class FaultyPush(FakePush):
@@ -67,6 +68,29 @@ async def test_retry_goes_only_to_the_device_that_failed(scenario, session, push
     await scenario.run_jobs("2027-03-10T13:00Z")
 
     assert [sent.token for sent in push.sent] == ["healthy", PUSH_TOKEN]
+
+
+async def test_retry_that_falls_inside_quiet_hours_waits_for_their_end(scenario, push):
+    await scenario.set_preferences(quiet_enabled=True, quiet_start="22:00", quiet_end="07:00")
+    push.errors[PUSH_TOKEN] = [ConnectionError()]
+    scenario.set_time("2027-03-10T21:59:55Z")
+    await scenario.announce()
+    await scenario.run_jobs()
+
+    assert await scenario.run_jobs("2027-03-10T22:00:05Z") == []
+    assert await scenario.run_jobs("2027-03-11T06:59Z") == []
+    assert await scenario.collect_titles("2027-03-11T07:00Z") == ["Now open: Kiln"]
+
+
+async def test_held_delivery_is_sent_after_quiet_hours_are_turned_off(scenario, context):
+    await scenario.set_preferences(quiet_enabled=True, quiet_start="22:00", quiet_end="07:00")
+    await scenario.announce()
+    await create_pushes(context)
+    assert await scenario.run_jobs("2027-03-10T23:00Z") == []
+
+    await scenario.set_preferences(quiet_enabled=False)
+
+    assert await scenario.collect_titles("2027-03-10T23:05Z") == ["Now open: Kiln"]
 
 
 async def test_invalid_token_is_dropped_without_a_retry(scenario, push):
@@ -133,12 +157,15 @@ async def test_claim_of_a_crashed_worker_is_sent_when_its_lease_expires(scenario
     assert await scenario.run_jobs("2027-03-10T12:01:00Z") == [claim.payload]
 
 
-async def test_device_that_joined_another_set_gets_no_push_of_the_old(scenario, context, session):
+async def test_device_that_joined_another_set_gets_no_push_of_the_old(
+    client, scenario, context, session
+):
     await scenario.announce()
     await create_pushes(context)
 
-    other_sync_set = await create_sync_set(session)
-    await session.execute(update(Device).values(sync_set_id=other_sync_set.id))
+    host = await register_member(client)
+    guest = await join_member(client, host.sync_code, scenario.member.device_token)
+    await sync_member(client, guest, pushToken=PUSH_TOKEN)
 
     assert await scenario.run_jobs() == []
     assert await session.scalar(select(func.count()).select_from(Delivery)) == 0
