@@ -1,4 +1,4 @@
-from datetime import datetime, time
+from datetime import date, datetime, time
 from enum import StrEnum
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
@@ -66,6 +66,8 @@ class Alert(Base):
     is_silent: Mapped[bool]
     mode: Mapped[DeliveryMode]
     due_at: Mapped[datetime | None]
+    # The local date of the alert's digest, which quiet hours can hold until the next day.
+    digest_date: Mapped[date | None]
     push_id: Mapped[str | None] = mapped_column(ForeignKey("pushes.id", ondelete="CASCADE"))
     created_at: Mapped[datetime] = mapped_column(index=True)
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from functools import cache
 from typing import Any
 
@@ -65,7 +65,7 @@ async def enqueue_alerts(
     for request in requests:
         schedule = schedules[request.sync_set_id]
         mode = schedule.effective_mode
-        due_at = get_cached_due_time(now, mode, schedule, is_digest_only=request.is_digest_only)
+        due_time = get_cached_due_time(now, mode, schedule, is_digest_only=request.is_digest_only)
         rows.append(
             {
                 "sync_set_id": request.sync_set_id,
@@ -74,7 +74,8 @@ async def enqueue_alerts(
                 "is_digest_only": request.is_digest_only,
                 "is_silent": request.is_silent,
                 "mode": mode,
-                "due_at": due_at,
+                "due_at": due_time.due_at,
+                "digest_date": due_time.digest_date,
                 "created_at": now,
             }
         )
@@ -126,24 +127,31 @@ async def reschedule_alerts(
         Alert.is_digest_only,
         Alert.mode,
         Alert.due_at,
+        Alert.digest_date,
     ).where(condition, Alert.push_id.is_(None))
     alerts = (await session.execute(query)).all()
     if not alerts:
         return
     schedules = await load_schedules(session, {alert.sync_set_id for alert in alerts})
     rows = []
-    for sync_set_id, event_id, kind, is_digest_only, previous_mode, previous_due_at in alerts:
-        schedule = schedules[sync_set_id]
+    for alert in alerts:
+        schedule = schedules[alert.sync_set_id]
         mode = schedule.effective_mode
-        if mode is DeliveryMode.REALTIME and previous_due_at is not None:
-            # A pending digest stays a digest, so a switch to real-time pushes no backlog.
-            mode = previous_mode
-        if mode is previous_mode and previous_due_at is not None and previous_due_at <= now:
-            # An overdue digest must not slip to the next period.
-            continue
-        due_at = get_due_time(now, mode, schedule, is_digest_only=is_digest_only)
-        key = {"sync_set_id": sync_set_id, "event_id": event_id, "kind": kind}
-        rows.append(key | {"mode": mode, "due_at": due_at})
+        latest_digest_date = date.max
+        is_in_digest = alert.due_at is not None and alert.digest_date is not None
+        if is_in_digest and mode in (alert.mode, DeliveryMode.REALTIME):
+            # A pending digest stays a digest, so a switch to real-time pushes no backlog, and it
+            # keeps its date, so a time that has already passed does not skip a period.
+            mode, latest_digest_date = alert.mode, alert.digest_date
+        due_time = get_due_time(
+            now,
+            mode,
+            schedule,
+            is_digest_only=alert.is_digest_only,
+            latest_digest_date=latest_digest_date,
+        )
+        key = {"sync_set_id": alert.sync_set_id, "event_id": alert.event_id, "kind": alert.kind}
+        rows.append(key | {"mode": mode} | due_time._asdict())
     await update_alerts(session, rows)
     await wake_job(session, WakeableJob.CREATE_PUSHES)
 

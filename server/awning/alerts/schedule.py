@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from awning.alerts.models import DeliveryMode
@@ -63,21 +64,39 @@ def iterate_digest_dates(first_date: date, mode: DeliveryMode) -> Iterator[date]
         digest_date += ONE_DAY
 
 
+def get_digest_time(digest_date: date, schedule: AlertSchedule) -> datetime:
+    return get_delivery_time(schedule.convert_to_utc(digest_date, schedule.digest_time), schedule)
+
+
+def get_next_digest_date(now: datetime, mode: DeliveryMode, schedule: AlertSchedule) -> date:
+    # Quiet hours can hold yesterday's digest until today.
+    digest_dates = iterate_digest_dates(schedule.get_local_date(now) - ONE_DAY, mode)
+    return next(each for each in digest_dates if get_digest_time(each, schedule) > now)
+
+
 def get_next_digest_time(now: datetime, mode: DeliveryMode, schedule: AlertSchedule) -> datetime:
     """Return the time of the first daily or monthly digest after `now`."""
-    # Quiet hours can hold yesterday's digest until today.
-    yesterday = schedule.get_local_date(now) - ONE_DAY
-    digest_times = (
-        get_delivery_time(schedule.convert_to_utc(digest_date, schedule.digest_time), schedule)
-        for digest_date in iterate_digest_dates(yesterday, mode)
-    )
-    return next(digest_time for digest_time in digest_times if digest_time > now)
+    return get_digest_time(get_next_digest_date(now, mode, schedule), schedule)
+
+
+class DueTime(NamedTuple):
+    """`due_at` is None for a digest-only alert that has no digest to join."""
+
+    due_at: datetime | None
+    digest_date: date | None = None
 
 
 def get_due_time(
-    now: datetime, mode: DeliveryMode, schedule: AlertSchedule, *, is_digest_only: bool
-) -> datetime | None:
-    """Return when an alert in `mode` is due, or None if it has no digest to join."""
-    if mode is not DeliveryMode.REALTIME:
-        return get_next_digest_time(now, mode, schedule)
-    return None if is_digest_only else get_delivery_time(now, schedule)
+    now: datetime,
+    mode: DeliveryMode,
+    schedule: AlertSchedule,
+    *,
+    is_digest_only: bool,
+    latest_digest_date: date = date.max,
+) -> DueTime:
+    """Return when an alert in `mode` is due. An overdue digest is due as soon as possible."""
+    if mode is DeliveryMode.REALTIME:
+        return DueTime(None if is_digest_only else get_delivery_time(now, schedule))
+    digest_date = min(get_next_digest_date(now, mode, schedule), latest_digest_date)
+    due_at = get_delivery_time(max(now, get_digest_time(digest_date, schedule)), schedule)
+    return DueTime(due_at, digest_date)

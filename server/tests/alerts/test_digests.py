@@ -97,6 +97,45 @@ async def test_digest_follows_a_zone_change(daily, session):
     assert await daily.collect_titles("2027-03-10T09:00-08:00") == [DAILY_TITLE]
 
 
+async def test_digest_that_quiet_hours_hold_is_sent_when_they_are_turned_off(free):
+    await free.set_preferences(digest_time="23:00", quiet_enabled=True)
+    await free.announce()
+    assert await free.run_jobs("2027-04-01T23:30Z") == []
+
+    await free.set_preferences(quiet_enabled=False)
+
+    assert await free.collect_titles() == [MONTHLY_TITLE]
+
+
+async def test_digest_that_an_outage_delayed_into_quiet_hours_survives_a_settings_change(free):
+    await free.set_preferences(quiet_enabled=True)
+    await free.announce()
+    assert await free.run_jobs("2027-04-01T23:00Z") == []
+
+    await free.set_preferences(preopening=False)
+
+    assert await free.collect_titles("2027-04-02T07:00Z") == [MONTHLY_TITLE]
+
+
+async def test_zone_change_past_the_digest_time_does_not_skip_a_month(free, session):
+    await free.announce()
+    free.set_time("2027-04-01T08:00Z")
+
+    await change_timezone(session, free.sync_set.id, "Asia/Dubai", free.now)
+
+    assert await free.collect_titles() == [MONTHLY_TITLE]
+
+
+async def test_digest_time_that_has_passed_today_applies_from_tomorrow(daily):
+    await daily.announce()
+    daily.set_time("2027-03-10T20:00Z")
+
+    await daily.set_preferences(digest_time="18:00")
+
+    assert await daily.run_jobs("2027-03-11T17:59Z") == []
+    assert await daily.collect_titles("2027-03-11T18:00Z") == [DAILY_TITLE]
+
+
 async def test_switch_to_realtime_leaves_the_pending_digest_as_scheduled(daily):
     await daily.announce("Kiln")
 
