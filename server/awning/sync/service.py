@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.settings import change_timezone, get_alert_settings_view
@@ -45,7 +46,12 @@ async def update_device(
 ) -> None:
     """The sync set takes the time zone of the device whose zone changed last."""
     device.last_seen_at = now
-    device.push_token = request.push_token or device.push_token
+    if request.push_token not in (None, device.push_token):
+        # A token outlives a reinstallation, and the former sync set's pushes must not follow it.
+        await session.execute(
+            update(Device).filter_by(push_token=request.push_token).values(push_token=None)
+        )
+        device.push_token = request.push_token
     if request.timezone is not None and request.timezone != device.timezone:
         device.timezone = request.timezone
         await change_timezone(session, device.sync_set_id, request.timezone, now)

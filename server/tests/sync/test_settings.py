@@ -75,6 +75,16 @@ async def test_omitted_push_token_is_kept(client, session, member):
     assert await session.scalar(select(Device.push_token)) == longest_token
 
 
+async def test_push_token_belongs_to_the_device_that_registered_it_last(client, session, member):
+    await sync_member(client, member, pushToken="push-token")
+    reinstalled = await register_member(client)
+
+    await sync_member(client, reinstalled, pushToken="push-token")
+
+    device_ids = await session.scalars(select(Device.id).filter_by(push_token="push-token"))
+    assert device_ids.all() == [reinstalled.device_id]
+
+
 async def test_sync_reports_the_server_time_and_marks_the_device_as_seen(client, clock, member):
     clock.advance(timedelta(hours=3))
 
