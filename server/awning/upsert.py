@@ -16,8 +16,10 @@ async def upsert_instances(session: AsyncSession, instances: Sequence[Base]) -> 
     table = model.__table__
     rows = [{column.key: getattr(item, column.key) for column in table.c} for item in instances]
     statement = build_bulk_insert(model, rows)
+    # Assigning a key column would wait for every transaction that inserts a reference to the row.
+    values = {
+        column: statement.excluded[column.key] for column in table.c if not column.primary_key
+    }
     await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=list(table.primary_key), set_=statement.excluded
-        )
+        statement.on_conflict_do_update(index_elements=list(table.primary_key), set_=values)
     )

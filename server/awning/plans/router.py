@@ -39,6 +39,7 @@ async def submit_receipt(
 ) -> PlanStatus:
     """Apply a purchase or restore one. A receipt that another sync set holds moves to this one."""
     purchase = await verify_receipt(context.services.receipt_verifier, submission.receipt)
-    await verify_membership(session, device)
     await apply_purchase(session, device.sync_set_id, purchase, now)
+    # Only now is the sync set locked. If the membership has ended, the purchase rolls back.
+    await verify_membership(session, device)
     return await get_plan_status(session, device.sync_set_id, now)

@@ -58,7 +58,10 @@ async def apply_area_limit(
 async def apply_purchase(
     session: AsyncSession, sync_set_id: str, purchase: Purchase, now: datetime
 ) -> None:
-    """Record a verified purchase. The sync set that held it before loses it."""
+    """Record a verified purchase. The sync set that held it before loses it.
+
+    Nothing changes if `sync_set_id` has been deleted.
+    """
     # Serializes concurrent submissions of a subscription that may have no row to lock yet.
     lock_key = func.hashtextextended(purchase.subscription_id, 0)
     await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
@@ -66,6 +69,8 @@ async def apply_purchase(
         select(Entitlement.sync_set_id).filter_by(subscription_id=purchase.subscription_id)
     )
     sync_sets = await lock_sync_sets(session, [sync_set_id, *previous_owner_ids])
+    if all(sync_set.id != sync_set_id for sync_set in sync_sets):
+        return
     values = {
         "sync_set_id": sync_set_id,
         "plan": purchase.plan,

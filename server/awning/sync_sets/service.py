@@ -14,6 +14,7 @@ from awning.config import Settings
 from awning.errors import ApiError, ErrorCode
 from awning.live.notifications import Notification, notify_changed, send_notifications
 from awning.live.schemas import Topic
+from awning.places.locking import lock_places
 from awning.plans.service import lock_sync_sets
 from awning.sync_sets.authentication import (
     AuthenticatedDevice,
@@ -142,6 +143,8 @@ async def remove_device(
 
 
 async def erase_sync_set(session: AsyncSession, caller: AuthenticatedDevice, now: datetime) -> None:
+    # A poll that has matched the sync set's areas would deadlock or lose its foreign keys.
+    await lock_places(session)
     sync_set, _ = await lock_membership(session, caller)
     devices = await list_devices(session, sync_set.id)
     await revoke_devices(session, devices, RevocationReason.SYNC_SET_DELETED)
