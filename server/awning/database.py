@@ -11,7 +11,18 @@ from sqlalchemy.orm import DeclarativeBase
 
 from awning.config import DatabaseSettings
 
-CONNECT_TIMEOUT_SECONDS = 5
+# A host that vanishes closes no connection. With the system's keepalive defaults, its locks
+# would be held, and a query to it would wait, for more than two hours.
+KEEPALIVE_PARAMETERS = {"keepalives_idle": 15, "keepalives_interval": 5, "keepalives_count": 3}
+SERVER_PARAMETERS = {
+    "timezone": "UTC",
+    **{f"tcp_{name}": value for name, value in KEEPALIVE_PARAMETERS.items()},
+}
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "options": " ".join(f"-c {name}={value}" for name, value in SERVER_PARAMETERS.items()),
+    **KEEPALIVE_PARAMETERS,
+}
 
 
 class Base(DeclarativeBase):
@@ -50,7 +61,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_pre_ping=True,
         # Statement parameters include coordinates and search text, which must not be logged.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 
@@ -58,11 +69,5 @@ async def connect_outside_pool(settings: DatabaseSettings) -> psycopg.AsyncConne
     """Open an autocommit connection for session state: LISTEN or an advisory lock."""
     url = build_database_url(settings).set(drivername="postgresql")
     return await psycopg.AsyncConnection.connect(
-        url.render_as_string(hide_password=False),
-        autocommit=True,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # An idle connection notices a server that vanished only through TCP keepalives.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
+        url.render_as_string(hide_password=False), autocommit=True, **CONNECTION_PARAMETERS
     )

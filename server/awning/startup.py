@@ -14,7 +14,7 @@ from sqlalchemy import NullPool, create_engine
 from sqlalchemy.exc import DBAPIError
 
 from awning.config import DatabaseSettings, Settings
-from awning.database import CONNECT_TIMEOUT_SECONDS, build_database_url
+from awning.database import CONNECTION_PARAMETERS, build_database_url
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
@@ -35,7 +35,7 @@ def get_schema_revision(settings: DatabaseSettings) -> str | None:
         engine = create_engine(
             build_database_url(settings),
             poolclass=NullPool,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            connect_args=CONNECTION_PARAMETERS,
         )
         with engine.connect() as connection:
             return MigrationContext.configure(connection).get_current_revision()
