@@ -77,7 +77,7 @@ export function useNearbyPlace(
       areas: (area ? [area] : []).map(center => ({
         areaId: center.id,
         name: center.name,
-        distanceM: Math.round(getDistanceM(center, place)),
+        distanceM: Math.floor(getDistanceM(center, place)),
       })),
     }),
     [place, area, isComingSoon],

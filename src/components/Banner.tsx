@@ -25,10 +25,13 @@ export function Banner({
     <View
       role="status"
       aria-live="polite"
-      className={`min-h-11 flex-row items-center rounded-xl px-3.5 ${className}`}
+      className={`min-h-11 flex-row flex-wrap content-center items-center rounded-xl px-3.5 ${className}`}
       style={tintStyle}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="detailStrong" color={color} className="flex-1 py-2.5 pl-2">
+      <Text
+        variant="detailStrong"
+        color={color}
+        className="min-w-[40%] flex-1 py-2.5 pl-2">
         {message}
       </Text>
       {action && <InlineAction {...action} color={color} />}

@@ -27,13 +27,13 @@ export function EmptyState({
   children,
 }: Props) {
   return (
-    <View className="grow justify-center gap-6 py-6">
-      <View className="items-center">
+    <View className="grow justify-center gap-6 py-4">
+      <View className="items-center gap-2">
         {illustration ?? (icon && <IconTile icon={icon} size={72} />)}
-        <Text role="heading" variant="heading" className="mt-6 text-center">
+        <Text role="heading" variant="heading" className="mt-4 text-center">
           {title}
         </Text>
-        <Text color="foregroundSecondary" className="mt-2 max-w-80 text-center">
+        <Text color="foregroundSecondary" className="max-w-72 text-center">
           {message}
         </Text>
       </View>

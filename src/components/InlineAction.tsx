@@ -18,7 +18,7 @@ export function InlineAction({label, onPress, color}: Props) {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="-mr-3.5 min-h-11 justify-center px-3.5 active:opacity-60">
+      className="-mr-3.5 ml-auto min-h-11 justify-center px-3.5 active:opacity-60">
       <Text variant="control" color={color}>
         {label}
       </Text>

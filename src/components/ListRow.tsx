@@ -1,5 +1,5 @@
 import {Children, Fragment, isValidElement, type ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import type {ColorName} from '../theme/colors';
 import {Card} from './Card';
@@ -8,6 +8,8 @@ import {IconTile} from './IconTile';
 import {Text} from './Text';
 
 const ROW_CLASSES = 'min-h-[54px] flex-row items-center gap-3 py-2';
+/** Above this text scale the icon is dropped, so that long words still fit a line. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 interface Props {
   icon: IconName;
@@ -38,9 +40,12 @@ export function ListRow({
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
   isDisabled = false,
 }: Props) {
+  const {fontScale} = useWindowDimensions();
   const content = (
     <>
-      <IconTile icon={icon} color={iconColor} />
+      {fontScale <= MAX_ICON_FONT_SCALE && (
+        <IconTile icon={icon} color={iconColor} />
+      )}
       <View className="flex-1">
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (

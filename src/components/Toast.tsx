@@ -17,10 +17,13 @@ const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 // Clears the tab bar and the bottom bar.
 const BOTTOM_OFFSET = 84;
+const RAISED_BOTTOM_OFFSET = 128;
 
 interface Toast {
   message: string;
   isError?: boolean;
+  /** Clears a bottom bar that holds two buttons. */
+  isRaised?: boolean;
   action?: Action;
 }
 
@@ -38,6 +41,7 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({children}: {children: ReactNode}) {
   const [toast, setToast] = useState<Toast | null>(null);
   const insets = useSafeAreaInsets();
+  const bottomOffset = toast?.isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) {
@@ -57,7 +61,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
       {toast && (
         <FadeIn
           key={toast.message}
-          style={[styles.position, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+          style={[styles.position, {bottom: insets.bottom + bottomOffset}]}>
           <ToastContent {...toast} onDismiss={() => setToast(null)} />
         </FadeIn>
       )}
@@ -74,7 +78,7 @@ function ToastContent({
   return (
     <View
       role="alert"
-      className="min-h-[52px] flex-row items-center rounded-2xl border border-border bg-surface-raised px-3.5"
+      className="min-h-[52px] flex-row items-center rounded-2xl border border-foreground-secondary/40 bg-surface-raised px-3.5"
       style={styles.shadow}>
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}

@@ -9,17 +9,19 @@ export type ColorName = keyof Colors;
 const TINT_OPACITY = 0.14;
 const TINT_BORDER_OPACITY = 0.35;
 
+// Cached, because Chromium drops a change event if the scheme is read just before it.
+let isDarkScheme = Appearance.getColorScheme() === 'dark';
+Appearance.addChangeListener(({colorScheme}) => {
+  isDarkScheme = colorScheme === 'dark';
+});
+
 function subscribeToAppearance(onChange: () => void) {
   const subscription = Appearance.addChangeListener(onChange);
   return () => subscription.remove();
 }
 
-/** Used in place of `useColorScheme`, which misses changes in react-native-web. */
 export function useIsDarkScheme(): boolean {
-  return useSyncExternalStore(
-    subscribeToAppearance,
-    () => Appearance.getColorScheme() === 'dark',
-  );
+  return useSyncExternalStore(subscribeToAppearance, () => isDarkScheme);
 }
 
 /** Returns the current scheme's colours, for props that take no class name. */

@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildAlertSettings,
@@ -6,6 +6,7 @@ import {
   buildFeedItem,
   getTimeBefore,
 } from '../../../jest/builders';
+import {pressButton} from '../../../jest/pressButton';
 import {renderScreen} from '../../../jest/renderScreen';
 import {FeedScreen} from './FeedScreen';
 
@@ -52,7 +53,7 @@ test('blocked notifications link to the system settings', async () => {
     permissions: {notifications: 'blocked'},
   });
 
-  await userEvent.press(screen.getByRole('button', {name: 'Open settings'}));
+  await pressButton('Open settings');
 
   expect(services.links.openSettings).toHaveBeenCalledTimes(1);
 });
@@ -60,7 +61,7 @@ test('blocked notifications link to the system settings', async () => {
 test('granting skipped notifications removes the banner', async () => {
   await renderFeed({permissions: {notifications: 'undetermined'}});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Turn on'}));
+  await pressButton('Turn on');
 
   expect(screen.queryByText(/^Notifications are off/)).toBeNull();
 });
@@ -89,7 +90,7 @@ test('failing storage is disclosed', async () => {
 test('the notice of unreadable data can be dismissed', async () => {
   await renderFeed({session: {hasLostData: true}});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Dismiss'}));
+  await pressButton('Dismiss');
 
   expect(screen.queryByText(/couldn't be read/)).toBeNull();
 });

@@ -73,7 +73,7 @@ function NotificationsBanner({hasAreas}: {hasAreas: boolean}) {
     <FeedBanner
       icon="bell-off-outline"
       color="accentForeground"
-      message="Notifications are off, so you won't get alerts."
+      message="Notifications are off."
       action={{
         label: status === 'blocked' ? 'Open settings' : 'Turn on',
         onPress: () => dispatch(enablePermission('notifications')),

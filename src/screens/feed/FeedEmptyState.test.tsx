@@ -1,6 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 import {buildArea, buildId, HOME_ID} from '../../../jest/builders';
+import {pressButton} from '../../../jest/pressButton';
 import {renderScreen} from '../../../jest/renderScreen';
 import {FeedScreen} from './FeedScreen';
 
@@ -14,9 +15,7 @@ test('without areas, the button opens the area editor', async () => {
     isOffline: true,
   });
 
-  await userEvent.press(
-    screen.getByRole('button', {name: 'Add your first area'}),
-  );
+  await pressButton('Add your first area');
 
   expect(getRoute().name).toBe('AreaEditor');
 });
@@ -35,9 +34,7 @@ test('without openings, says how much is watched and when it was checked', async
 test("without openings, the button opens the only area's overview", async () => {
   const {getRoute} = await renderScreen(FeedScreen, {snapshot});
 
-  await userEvent.press(
-    screen.getByRole('button', {name: "See what's already there"}),
-  );
+  await pressButton("See what's already there");
 
   expect(getRoute()).toMatchObject({
     name: 'AreaOverview',
@@ -86,7 +83,7 @@ test('after a server error with no cache, Try again contacts the server', async 
     feed: {updatedAt: null, refreshFailure},
   });
 
-  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  await pressButton('Try again');
 
   expect(server.getRequests('POST /sync')).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useWindowDimensions} from 'react-native';
 
 import type {Area} from '../../../features/areas/areas';
 import type {FeedFilter} from '../../../features/openings/entries';
@@ -9,12 +10,24 @@ import {EmptyState} from '../../components/EmptyState';
 import {FailureState} from '../../components/FailureState';
 import {describeWatch} from './describeWatch';
 
+const MIN_RADAR_SIZE = 120;
+const MAX_RADAR_SIZE = 230;
+
 interface Props {
   feed: Feed;
   areas: Area[];
   filter: FeedFilter;
   now: number;
   onClearFilter(): void;
+}
+
+/** Shrinks the illustration to the height that `reservedHeight` leaves, so the button stays in view. */
+function FittedRadar({reservedHeight}: {reservedHeight: number}) {
+  const size = Math.min(
+    useWindowDimensions().height - reservedHeight,
+    MAX_RADAR_SIZE,
+  );
+  return size < MIN_RADAR_SIZE ? null : <RadarIllustration size={size} />;
 }
 
 function NothingNew({areas, now}: Pick<Props, 'areas' | 'now'>) {
@@ -40,7 +53,7 @@ function NothingNew({areas, now}: Pick<Props, 'areas' | 'now'>) {
   }
   return (
     <EmptyState
-      illustration={<RadarIllustration size={170} />}
+      illustration={<FittedRadar reservedHeight={650} />}
       title="Nothing new yet – we're watching."
       message={describeWatch(activeAreas, now)}
       action={{label: "See what's already there", onPress: openAreas}}
@@ -69,7 +82,7 @@ export function FeedEmptyState({
   if (!filter.isSaved && areas.length === 0) {
     return (
       <EmptyState
-        illustration={<RadarIllustration size={230} />}
+        illustration={<FittedRadar reservedHeight={430} />}
         title="Where should we look?"
         message="Start with home, work or your favourite night out."
         action={{

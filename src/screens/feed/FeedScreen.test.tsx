@@ -11,6 +11,7 @@ import {
   HOME_ID,
   NOW,
 } from '../../../jest/builders';
+import {pressButton} from '../../../jest/pressButton';
 import {renderScreen} from '../../../jest/renderScreen';
 import {buildErrorReply} from '../../../jest/ScriptedServer';
 import {FeedScreen} from './FeedScreen';
@@ -101,7 +102,7 @@ test('debut times stay current', async () => {
 test('a card opens its place', async () => {
   const {getRoute} = await renderFeed();
 
-  await userEvent.press(screen.getByRole('button', {name: /^Kiln/}));
+  await pressButton(/^Kiln/);
 
   expect(getRoute()).toMatchObject({name: 'PlaceDetail', params: {eventId: 2}});
 });
@@ -109,7 +110,7 @@ test('a card opens its place', async () => {
 test('the bell opens the alert history', async () => {
   const {getRoute} = await renderFeed();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Alert history'}));
+  await pressButton('Alert history');
 
   expect(getRoute().name).toBe('AlertHistory');
 });
@@ -138,7 +139,7 @@ describe('filters', () => {
     await pressChip('Work');
     await pressChip('Cafe');
 
-    await userEvent.press(screen.getByRole('button', {name: 'Clear filters'}));
+    await pressButton('Clear filters');
 
     expect(getCardLabels()).toHaveLength(2);
   });
@@ -187,7 +188,7 @@ describe('loading', () => {
     server.setReplies('GET /feed', buildErrorReply(503, 'service_unavailable'));
     await reachEnd();
 
-    await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+    await pressButton('Try again');
 
     expect(server.getRequests('GET /feed')).toHaveLength(2);
   });

@@ -22,8 +22,8 @@ export function describeWatch(areas: Area[], now: number): string {
     0,
   );
   const lastChecked = formatRelativeTime(min(checkTimes), now);
-  return `${formatCount(
+  return `Keeping an eye on ${formatCount(
     placeCount,
     'place',
-  )} in ${scope} so far.\nLast checked ${lastChecked}.`;
+  )} in ${scope}.\nLast checked ${lastChecked}.`;
 }

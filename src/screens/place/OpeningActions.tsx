@@ -9,7 +9,6 @@ import {
 } from '../../../features/openings/placeFlags';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import type {PlaceView} from '../../api/generated';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useToast} from '../../components/Toast';
 import {getPlaceName} from '../../utils/places';
@@ -43,17 +42,11 @@ export function OpeningActions({eventId, place}: Props) {
   const submitReport = (report: Report) => {
     dispatch(reportPlace(eventId, place, report));
     setIsReporting(false);
+    showToast({message: 'Thanks for telling us.'});
   };
 
   return (
     <>
-      {flag?.reported && (
-        <Banner
-          icon="flag"
-          color="success"
-          message="You reported this place. Thanks for telling us."
-        />
-      )}
       <View className="flex-row flex-wrap gap-2.5">
         {!flag?.hidden && (
           <Button
@@ -64,15 +57,14 @@ export function OpeningActions({eventId, place}: Props) {
             onPress={hidePlace}
           />
         )}
-        {!flag?.reported && (
-          <Button
-            label="Report wrong"
-            icon="flag-outline"
-            variant="secondary"
-            className="min-w-[47%] grow"
-            onPress={() => setIsReporting(true)}
-          />
-        )}
+        <Button
+          label={flag?.reported ? 'Reported' : 'Report wrong'}
+          icon="flag-outline"
+          variant="secondary"
+          className="min-w-[47%] grow"
+          isDisabled={flag?.reported}
+          onPress={() => setIsReporting(true)}
+        />
       </View>
       <ReportSheet
         isVisible={isReporting}

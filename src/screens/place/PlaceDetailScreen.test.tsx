@@ -8,6 +8,7 @@ import {
   getTimeBefore,
   HOME_ID,
 } from '../../../jest/builders';
+import {pressButton} from '../../../jest/pressButton';
 import {renderScreen} from '../../../jest/renderScreen';
 import {buildErrorReply, NETWORK_FAILURE} from '../../../jest/ScriptedServer';
 import {PlaceDetailScreen} from './PlaceDetailScreen';
@@ -97,7 +98,7 @@ test("the user's distance joins the area's when the position is known", async ()
 test('Source tags lists every tag', async () => {
   await renderOpening({place: {tags: {amenity: 'cafe', level: '0'}}});
 
-  await userEvent.press(screen.getByRole('button', {name: /^Source tags/}));
+  await pressButton(/^Source tags/);
 
   expectTexts('amenity', 'cafe', 'level', '0');
 });

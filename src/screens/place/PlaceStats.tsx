@@ -51,7 +51,11 @@ export function PlaceStats({entry}: {entry: PlaceEntry}) {
     <Card className="flex-row flex-wrap gap-x-3 gap-y-3 p-3.5">
       {stats.map(({label, value}, index) => (
         <View key={index} accessible className={`grow gap-0.5 ${widthClass}`}>
-          <Text variant="overline" color="foregroundSecondary">
+          <Text
+            variant="overline"
+            color="foregroundSecondary"
+            numberOfLines={1}
+            className="max-w-40">
             {label}
           </Text>
           <Text variant="cardTitle">{capitalize(value)}</Text>

@@ -38,6 +38,7 @@ export function PlaceTitle({entry, name}: Props) {
             color={place.category}
           />
           {!isEstablished && <Badge {...STATE_BADGES[state]} />}
+          {flag?.reported && <Badge label="Reported" icon="flag" />}
         </View>
         <Text role="heading" variant="title" selectable>
           {name}

@@ -137,7 +137,7 @@ describe('report', () => {
     expect(store.getState().queue).toMatchObject([
       {operation: {type: 'reportPlace', reason: 'closed', note: 'Since May'}},
     ]);
-    expect(screen.getByText(/^You reported this place/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Reported'})).toBeDisabled();
   });
 
   test('requires a reason', async () => {
