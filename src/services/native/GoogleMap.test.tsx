@@ -1,6 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {Appearance} from 'react-native';
 
+import * as themeColors from '../../theme/colors';
 import tokens from '../../theme/tokens.json';
 import {GoogleMap} from './GoogleMap';
 
@@ -52,7 +52,7 @@ function renderMap(props, {isReady = true} = {}) {
 
 beforeEach(() => {
   mockAnimateCamera.mockClear();
-  jest.spyOn(Appearance, 'getColorScheme').mockReturnValue('light');
+  jest.spyOn(themeColors, 'useColors').mockReturnValue(tokens.light);
 });
 
 test('uses the Google provider without the Android toolbar', () => {
@@ -65,7 +65,7 @@ test('uses the Google provider without the Android toolbar', () => {
 });
 
 test.each(['light', 'dark'])('styles the map for the %s scheme', scheme => {
-  jest.spyOn(Appearance, 'getColorScheme').mockReturnValue(scheme);
+  themeColors.useColors.mockReturnValue(tokens[scheme]);
 
   renderMap();
 
