@@ -66,7 +66,7 @@ export function JoinSetScreen({navigation}: RootScreenProps<'JoinSet'>) {
   const syncCode = normalizeSyncCode(text);
 
   function leaveScreen(message: string) {
-    showToast({message});
+    showToast({message, isRaised: !isOnboarded});
     if (isOnboarded) {
       navigation.popTo('Tabs', {screen: 'Areas'});
     } else {

@@ -33,7 +33,9 @@ export function PurchaseBar({status, selectedPlan, canBuy}: Props) {
   const navigation = useNavigation();
   const {device} = useServices();
   const openUrl = useOpenUrl();
-  const {activity, buyPlan, restorePurchases} = usePurchases();
+  const {activity, buyPlan, restorePurchases} = usePurchases({
+    hasPurchaseBar: true,
+  });
 
   async function goBackOnSuccess(purchase: Promise<boolean>) {
     // The user may have left while the store was working.

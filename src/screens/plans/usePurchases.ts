@@ -65,7 +65,7 @@ function describeOutcome(
 }
 
 /** Buys and restores with a toast for each outcome. Both resolve to whether they succeeded. */
-export function usePurchases() {
+export function usePurchases({hasPurchaseBar = false} = {}) {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const showToast = useToast();
@@ -79,8 +79,10 @@ export function usePurchases() {
     setActivity(null);
     const {plan} = selectPlanStatus(store.getState());
     const toast = describeOutcome(outcome, plan, boughtPlan);
-    showToast(toast);
-    return outcome !== 'cancelled' && !toast.isError;
+    const isSuccess = outcome !== 'cancelled' && !toast.isError;
+    // The purchase bar stays on screen only after a failure.
+    showToast({...toast, isRaised: hasPurchaseBar && !isSuccess});
+    return isSuccess;
   }
 
   return {
