@@ -13,7 +13,7 @@ test('feed with openings', async ({app, page, server}) => {
   await app.capture('feed-no-match');
   await page.getByRole('button', {name: 'Clear filters'}).click();
 
-  await page.getByRole('button', {name: /^Mehlstaub/}).scrollIntoViewIfNeeded();
+  await page.getByRole('button', {name: /^Aufwind/}).scrollIntoViewIfNeeded();
   await server.addPlace({
     name: 'Kaffeerösterei und Konditorei am Alten Stadtbad',
     areaName: 'Home',
