@@ -39,6 +39,14 @@ describe('getQuietWindow', () => {
     expect(getWindowAt('2027-03-28T06:00:00+02:00')?.id).toBe(id);
     expect(getWindowAt('2027-03-28T23:00:00+02:00')?.id).not.toBe(id);
   });
+
+  test("a zone that the system does not know is read as the phone's zone", () => {
+    const now = Date.parse('2027-03-10T23:00:00Z');
+
+    const quietWindow = getQuietWindow(preferences, 'Europe/Renamed', now);
+
+    expect(quietWindow?.remainingMs).toBe(8 * HOUR_MS);
+  });
 });
 
 describe('the notification', () => {

@@ -14,9 +14,10 @@ export interface QuietWindow {
   remainingMs: number;
 }
 
-const getFormatter = weakMapMemoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', {
+/** Returns null if `timeZone` is unknown: Hermes has only the zone names of the phone's system. */
+const getFormatter = weakMapMemoize((timeZone: string) => {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: 'numeric',
@@ -24,15 +25,23 @@ const getFormatter = weakMapMemoize(
       hour: 'numeric',
       minute: 'numeric',
       hourCycle: 'h23',
-    }),
-);
+    });
+  } catch {
+    return null;
+  }
+});
 
-/** Returns the wall-clock time of `now` in `timeZone`, as minutes since 1970-01-01 00:00. */
+/**
+ * Returns the wall-clock time of `now` as minutes since 1970-01-01 00:00, in `timeZone` or,
+ * if that is unknown, in the phone's zone.
+ */
 function getWallClockMinutes(now: number, timeZone: string): number {
+  const formatter = getFormatter(timeZone);
+  if (!formatter) {
+    return Math.floor(now / MINUTE_MS) - new Date(now).getTimezoneOffset();
+  }
   const {year, month, day, hour, minute} = Object.fromEntries(
-    getFormatter(timeZone)
-      .formatToParts(now)
-      .map(part => [part.type, Number(part.value)]),
+    formatter.formatToParts(now).map(part => [part.type, Number(part.value)]),
   );
   return Date.UTC(year, month - 1, day, hour, minute) / MINUTE_MS;
 }
