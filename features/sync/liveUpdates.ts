@@ -25,14 +25,14 @@ export const startLiveUpdates =
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failureCount = 0;
 
-    function disconnect() {
+    function closeConnection() {
       clearTimeout(timer);
       closeSocket?.();
       closeSocket = undefined;
     }
 
-    function connect() {
-      disconnect();
+    function openConnection() {
+      closeConnection();
       const membership = selectMembership(getState());
       if (membership && selectConnectionKey(getState())) {
         closeSocket = services.live.open(membership, handleClose);
@@ -41,7 +41,7 @@ export const startLiveUpdates =
 
     function handleClose(reason: string) {
       closeSocket = undefined;
-      timer = setTimeout(connect, getBackoffMs(++failureCount));
+      timer = setTimeout(openConnection, getBackoffMs(++failureCount));
       // Without the socket, the periodic sync refetches the feed.
       dispatch(feedInvalidated());
       // The sync reveals at once whether the device was removed or the server is down.
@@ -50,9 +50,9 @@ export const startLiveUpdates =
       }
     }
 
-    connect();
+    openConnection();
     return combineSubscriptions(
-      disconnect,
+      closeConnection,
       services.live.onMessage(message => {
         if (message.type === 'ready') {
           failureCount = 0;
@@ -61,12 +61,12 @@ export const startLiveUpdates =
           dispatch(invalidateTopics(message.topics));
         }
       }),
-      dispatch(subscribeToChanges(selectConnectionKey, connect)),
+      dispatch(subscribeToChanges(selectConnectionKey, openConnection)),
       dispatch(
         // A socket can die unnoticed while the system suspends the app.
         subscribeToChanges(selectIsActive, () => {
           if (selectIsActive(getState())) {
-            connect();
+            openConnection();
           }
         }),
       ),

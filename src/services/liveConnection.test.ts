@@ -57,6 +57,16 @@ test('closing from the app is not reported as a drop', () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
+test('a socket that opens after it was closed is closed again without credentials', () => {
+  const {socket, close} = openConnection();
+  close();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalledTimes(2);
+  expect(socket.send).not.toHaveBeenCalled();
+});
+
 describe('socket push', () => {
   test('delivers only push messages', () => {
     const {live, receive} = openConnection();

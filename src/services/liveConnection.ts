@@ -22,6 +22,8 @@ export function createLiveConnection(apiUrl: string): LiveConnection {
       return () => {
         socket.onclose = null;
         socket.onmessage = null;
+        // Android ignores `close` on a socket that is still connecting.
+        socket.onopen = () => socket.close();
         socket.close();
       };
     },
