@@ -16,6 +16,8 @@ from awning.watch.queries import QUERY_TIMEOUT_SECONDS
 
 REQUEST_TIMEOUT_SECONDS = QUERY_TIMEOUT_SECONDS + 60
 CONNECT_TIMEOUT_SECONDS = 10
+# From this many malformed elements and no valid one, the instance is at fault and not the map.
+MIN_ALL_MALFORMED_COUNT = 10
 
 logger = structlog.get_logger()
 element_adapter = TypeAdapter(Element)
@@ -67,6 +69,10 @@ def parse_response(body: bytes) -> OverpassResponse:
             logger.warning("overpass_element_malformed", place_id=place_id)
         else:
             elements[element.place_id] = element
+    if not elements and len(malformed_ids) >= MIN_ALL_MALFORMED_COUNT:
+        raise OverpassError(
+            f"All {len(malformed_ids)} elements are malformed. The instance may lack metadata"
+        )
     return OverpassResponse(document.base_time, elements, malformed_ids)
 
 
@@ -79,7 +85,9 @@ async def fetch_elements(context: Context, query: str) -> OverpassResponse:
                 data={"data": query},
                 timeout=httpx.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS),
             )
-    except (httpx.HTTPError, TimeoutError) as error:
+    except TimeoutError as error:
+        raise OverpassTimeoutError(f"No response within {REQUEST_TIMEOUT_SECONDS} s") from error
+    except httpx.HTTPError as error:
         raise OverpassError(f"The request failed with {type(error).__name__}") from error
     if response.status_code != httpx.codes.OK:
         raise OverpassError(f"The response has status {response.status_code}")

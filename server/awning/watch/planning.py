@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import IntEnum
 
+from awning.watch.cells import EPOCH
 from awning.watch.models import Cell
 from awning.watch.regions import Region, merge_cells
 
@@ -40,6 +41,7 @@ def plan_fetches(
     """Return fetches that cover each of `cells` once, the most urgent first."""
     cursors = {cell.id: cell.cursor for cell in cells if cell.cursor}
     timeout_counts = {cell.id: cell.timeout_count for cell in cells}
+    retry_times = {cell.id: cell.retry_at or EPOCH for cell in cells}
     stale_cell_ids = {
         cell.id
         for cell in cells
@@ -56,12 +58,12 @@ def plan_fetches(
         }
         return Fetch(FetchKind.INCREMENTAL, newer_times, any(map(is_paid, regions)))
 
-    def get_priority(fetch: Fetch) -> tuple[int, bool, FetchKind, datetime]:
+    def get_priority(fetch: Fetch) -> tuple[datetime, bool, FetchKind, datetime]:
         cell_ids = fetch.cell_ids
-        timeout_count = min(timeout_counts[cell_id] for cell_id in cell_ids)
+        retry_at = max(retry_times[cell_id] for cell_id in cell_ids)
         oldest_cursor = min(cursors.get(cell_id, now) for cell_id in cell_ids)
-        # A failure ends the poll, so a region that keeps timing out must not go first.
-        return timeout_count, not fetch.is_paid, fetch.kind, oldest_cursor
+        # A failure ends the poll, so the region that failed last goes last.
+        return retry_at, not fetch.is_paid, fetch.kind, oldest_cursor
 
     new_cells = {cell.id: cell.timeout_count for cell in cells if cell.cursor is None}
     fetches = [

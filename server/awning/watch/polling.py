@@ -22,6 +22,7 @@ from awning.watch.queries import build_query
 from awning.watch.settings import get_daily_request_budget, get_poll_interval
 from awning.watch.throttling import (
     clear_backoff,
+    defer_cells,
     get_backoff,
     record_failure,
     record_timeout,
@@ -95,5 +96,8 @@ async def handle_failure(context: Context, fetch: Fetch, error: Exception) -> No
     async with context.session_factory.begin() as session:
         await lock_places(session)
         await record_failure(session, context.settings, now)
-        if isinstance(error, OverpassTimeoutError):
+        if isinstance(error, OverpassError) and not isinstance(error, OverpassTimeoutError):
+            await defer_cells(session, fetch, now)
+        else:
+            # Splitting also confines a response that cannot be stored to the cell that causes it.
             await record_timeout(session, fetch, now)

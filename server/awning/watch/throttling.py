@@ -3,7 +3,7 @@
 import random
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.bulk import is_any_of
@@ -57,6 +57,13 @@ async def record_failure(session: AsyncSession, settings: Settings, now: datetim
     backoff.failure_count += 1
     backoff.retry_at = now + get_backoff_delay(backoff.failure_count)
     session.add(backoff)
+
+
+async def defer_cells(session: AsyncSession, fetch: Fetch, now: datetime) -> None:
+    """Order the cells after the others in the next poll, in case they cause the failure."""
+    await session.execute(
+        update(Cell).where(is_any_of(Cell.id, fetch.cell_ids)).values(retry_at=now)
+    )
 
 
 async def record_timeout(session: AsyncSession, fetch: Fetch, now: datetime) -> None:

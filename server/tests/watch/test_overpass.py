@@ -6,7 +6,12 @@ import pytest
 import respx
 from pydantic import HttpUrl
 
-from awning.watch.overpass import OverpassError, fetch_elements, parse_response
+from awning.watch.overpass import (
+    OverpassError,
+    OverpassTimeoutError,
+    fetch_elements,
+    parse_response,
+)
 from awning.watch.settings import get_daily_request_budget, get_poll_interval
 
 METADATA = {"version": 1, "timestamp": "2027-03-02T09:00:00Z"}
@@ -50,6 +55,21 @@ def test_malformed_element_is_skipped_and_the_rest_is_used(malformed):
 def test_body_that_is_no_complete_document_is_a_failure(body):
     with pytest.raises(OverpassError, match="not an Overpass JSON document"):
         parse_response(body)
+
+
+def test_instance_without_metadata_is_a_failure_and_not_an_empty_map():
+    elements = [{"type": "node", "id": index, "lat": 52.5, "lon": 13.4} for index in range(1, 11)]
+
+    with pytest.raises(OverpassError, match="All 10 elements"):
+        parse_response(build_body(*elements))
+
+
+@respx.mock
+async def test_request_that_exceeds_its_deadline_counts_as_a_timeout(context):
+    respx.post(str(context.settings.overpass_url)).mock(side_effect=TimeoutError)
+
+    with pytest.raises(OverpassTimeoutError):
+        await fetch_elements(context, "out;")
 
 
 @respx.mock
