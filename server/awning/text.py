@@ -9,8 +9,12 @@ ACCENT_PATTERN = re.compile("[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u06
 APOSTROPHES = "'’‘ʼ`´"
 APOSTROPHE_TABLE = str.maketrans("", "", APOSTROPHES)
 ELISION_PATTERN = re.compile(rf"\b(?:l|d|dell|all)[{APOSTROPHES}]", re.IGNORECASE)
-# Letters that Unicode does not decompose into a base letter and an accent.
-LETTER_TABLE = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
+# Letters that Unicode does not decompose into a base letter and an accent, and the Persian forms
+# of the Arabic kaf and yeh.
+LETTER_TABLE = str.maketrans(
+    {"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"}
+    | {"\u06a9": "\u0643", "\u06cc": "\u064a"}
+)
 
 
 def normalize_text(text: str) -> str:

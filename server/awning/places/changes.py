@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from awning.openings.matching import WatchWindow
-from awning.places.dates import get_local_date, parse_period
+from awning.places.dates import get_local_date, parse_latest_year, parse_period
 from awning.places.models import Place
-from awning.places.names import do_names_match, get_first_value, is_translation
+from awning.places.names import do_names_match, get_first_value, is_extension, is_translation
 from awning.places.states import is_preopening, is_present
 
 ESTABLISHED_AGE = timedelta(days=90)
@@ -68,7 +68,11 @@ def is_created_after_request(version: int, edited_at: datetime, cell: CellHistor
 
 def is_established(tags: dict[str, str], now: datetime) -> bool:
     """Return whether the tags date the business to more than 90 days ago."""
-    periods = (parse_period(tags.get(key, "")) for key in ("start_date", "opening_date"))
+    start_date = tags.get("start_date", "")
+    periods = (
+        parse_period(start_date) or parse_latest_year(start_date),
+        parse_period(tags.get("opening_date", "")),
+    )
     cutoff = get_local_date(now - ESTABLISHED_AGE, UTC)
     return any(period and period.last_day < cutoff for period in periods)
 
@@ -84,8 +88,10 @@ def is_new_business(place: Place, previous: PlaceSnapshot) -> bool:
     name = get_first_value(place.tags, "name")
     if not name or not previous.last_name:
         return False
-    return not do_names_match(name, previous.last_name) and not is_translation(
-        previous.tags, place.tags
+    return not (
+        do_names_match(name, previous.last_name)
+        or is_extension(name, previous.last_name)
+        or is_translation(previous.tags, place.tags)
     )
 
 

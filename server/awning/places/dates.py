@@ -11,7 +11,13 @@ from awning.places.models import DatePrecision
 EARLIEST_TIME_ZONE = timezone(timedelta(hours=14))
 LATEST_TIME_ZONE = timezone(timedelta(hours=-12))
 
-DATE_PATTERN = re.compile(r"([12]\d{3})(?:-(\d\d?)(?:-(\d\d?))?)?", re.ASCII)
+YEAR_PATTERN = re.compile(r"(?<!\d)[12]\d{3}(?!\d)", re.ASCII)
+YEAR_FIRST_PATTERN = re.compile(
+    r"(?P<year>[12]\d{3})(?:[-/.](?P<month>\d\d?)(?:[-/.](?P<day>\d\d?)(?:[T ]\d\d:\S+)?)?)?",
+    re.ASCII,
+)
+# Only with dots, because the order of day and month between slashes differs by country.
+DAY_FIRST_PATTERN = re.compile(r"(?P<day>\d\d?)\.(?P<month>\d\d?)\.(?P<year>[12]\d{3})", re.ASCII)
 
 
 @dataclass(frozen=True)
@@ -29,11 +35,12 @@ class Period:
 
 
 def parse_period(value: str) -> Period | None:
-    """Parse `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. Return None for any other text."""
-    match = DATE_PATTERN.fullmatch(value.strip())
+    """Parse `YYYY`, `YYYY-MM`, `YYYY-MM-DD` or an unambiguous variant. Otherwise return None."""
+    text = value.strip()
+    match = YEAR_FIRST_PATTERN.fullmatch(text) or DAY_FIRST_PATTERN.fullmatch(text)
     if match is None:
         return None
-    year, month, day = int(match[1]), match[2], match[3]
+    year, month, day = int(match["year"]), match["month"], match["day"]
     try:
         first_day = date(year, int(month or 1), int(day or 1))
     except ValueError:
@@ -44,6 +51,11 @@ def parse_period(value: str) -> Period | None:
         last_day = first_day.replace(day=monthrange(year, first_day.month)[1])
         return Period(first_day, last_day, DatePrecision.MONTH)
     return Period(first_day, date(year, 12, 31), DatePrecision.YEAR)
+
+
+def parse_latest_year(value: str) -> Period | None:
+    """Return the latest year in an inexact date, such as `~1920` or `1886..1888`."""
+    return parse_period(max(YEAR_PATTERN.findall(value), default=""))
 
 
 def get_opening_period(tags: dict[str, str], edited_at: datetime) -> Period | None:

@@ -34,10 +34,6 @@ async def load_current_events(
     return {event.place_id: event for event in await session.scalars(query)}
 
 
-def is_arrival(change: PlaceChange) -> bool:
-    return change.previous is None or is_new_business(change.place, change.previous)
-
-
 async def detect_events(
     session: AsyncSession,
     changes: Sequence[PlaceChange],
@@ -55,11 +51,8 @@ async def detect_events(
         events=await load_current_events(session, place_ids),
         duplicates=duplicates,
         creation_windows=creation_windows,
-        unvisited_ids={change.place.id for change in changes if is_arrival(change)},
     )
-    # Removals go last, so that an element that replaces a removed one takes its event first.
-    for change in sorted(changes, key=lambda change: not is_present(change.place)):
-        detector.apply_change(change)
+    detector.apply_changes(changes)
     publications = list(detector.publications.values())
     session.add_all(publication.event for publication in publications)
     return publications
@@ -74,8 +67,14 @@ class EventDetector:
     duplicates: Mapping[str, list[Place]]
     creation_windows: Mapping[str, WatchWindow]
     # Arrivals that come later in the response. They are not yet anyone's duplicate.
-    unvisited_ids: set[str]
+    unvisited_ids: set[str] = field(default_factory=set)
     publications: dict[PlaceEvent, Publication] = field(default_factory=dict)
+
+    def apply_changes(self, changes: Sequence[PlaceChange]) -> None:
+        self.unvisited_ids = {change.place.id for change in changes if self.is_arrival(change)}
+        # Removals go last, so that an element that replaces a removed one takes its event first.
+        for change in sorted(changes, key=lambda change: not is_present(change.place)):
+            self.apply_change(change)
 
     def apply_change(self, change: PlaceChange) -> None:
         place, previous = change.place, change.previous
@@ -86,9 +85,9 @@ class EventDetector:
             self.apply_unseen(change)
         elif is_new_business(place, previous):
             self.apply_new_business(change, previous)
-        elif previous.name is None and self.is_known_under_first_name(place):
-            self.cancel_event(place)
         else:
+            if self.is_newly_named(place, previous) and self.is_known_business(place):
+                self.cancel_event(place)
             self.apply_edit(change)
 
     def apply_edit(self, change: PlaceChange) -> None:
@@ -107,9 +106,10 @@ class EventDetector:
 
     def apply_new_business(self, change: PlaceChange, previous: PlaceSnapshot) -> None:
         place = change.place
+        is_known = self.is_known_business(place)
         self.cancel_event(place)
         place.last_name = get_first_value(place.tags, "name")
-        if self.get_duplicates(place):
+        if is_known:
             self.apply_edit(change)
             return
         self.update_pending_state(place)
@@ -152,12 +152,27 @@ class EventDetector:
         elif event:
             self.publish(Publication(event, place, sends_alerts=not is_baseline))
 
-    def is_known_under_first_name(self, place: Place) -> bool:
-        """Return whether the name of a formerly unnamed place shows that it is not new."""
-        event = self.events.get(place.id)
-        if event is None:
+    def is_arrival(self, change: PlaceChange) -> bool:
+        place, previous = change.place, change.previous
+        return (
+            previous is None
+            or is_new_business(place, previous)
+            or self.is_newly_named(place, previous)
+        )
+
+    def is_newly_named(self, place: Place, previous: PlaceSnapshot) -> bool:
+        """Return whether a tracked place got its first name, or a pre-opening one another name."""
+        if not place.name or not self.is_tracked(place):
             return False
-        return do_names_match(place.name, event.former_name) or bool(self.get_duplicates(place))
+        if place.is_opening_pending:
+            return not do_names_match(place.name, previous.name)
+        return previous.name is None
+
+    def is_known_business(self, place: Place) -> bool:
+        """Return whether the place has the name of a duplicate, or again its former name."""
+        event = self.events.get(place.id)
+        former_name = event.former_name if event else None
+        return do_names_match(place.name, former_name) or bool(self.get_duplicates(place))
 
     def adopt_from_duplicate(self, place: Place) -> None:
         """Take over from a duplicate that is gone, or that still awaits an opening shown here."""

@@ -11,7 +11,7 @@ from awning.bulk import build_recordset
 from awning.geo import METERS_PER_DEGREE, build_distance_m
 from awning.places.categories import FOOD_AND_DRINK
 from awning.places.models import Place
-from awning.places.names import do_names_match
+from awning.places.names import do_names_match, get_other_names
 from awning.watch.grid import get_circle_cell_ids
 
 DUPLICATE_RADIUS_M = 50
@@ -19,8 +19,15 @@ DELETED_PLACE_RETENTION = timedelta(days=365)
 
 
 def is_same_business(place: Place, other: Place) -> bool:
-    is_same_kind = (place.category in FOOD_AND_DRINK) == (other.category in FOOD_AND_DRINK)
-    return is_same_kind and do_names_match(place.name, other.name or other.last_name)
+    if (place.category in FOOD_AND_DRINK) != (other.category in FOOD_AND_DRINK):
+        return False
+    other_name = other.name or other.last_name
+    # Translations are not compared with each other, because they are often only a generic word.
+    return (
+        do_names_match(place.name, other_name)
+        or any(do_names_match(place.name, name) for name in get_other_names(other.tags))
+        or any(do_names_match(name, other_name) for name in get_other_names(place.tags))
+    )
 
 
 async def find_duplicates(

@@ -10,7 +10,7 @@ from awning.text import normalize_text, split_words
 
 MIN_SIMILARITY_PERCENT = 80
 MIN_WORD_SIMILARITY_PERCENT = 90
-MIN_CONTAINED_LENGTH = 5
+MIN_CONTAINED_WIDTH = 5
 
 LOCALIZED_NAME_KEY_PATTERN = re.compile(r"name:[a-z]{2,3}(?:[-_]\w+)?")
 FORMER_NAME_KEYS = ("name", *(f"{prefix}:name" for prefix in CLOSED_PREFIXES), "old_name")
@@ -24,12 +24,15 @@ GENERIC_WORDS = (
     "cafe caffe coffee kaffee cafeteria restaurant ristorante restaurante restauracja bar pub "
     "bistro bistrot brasserie trattoria osteria pizzeria bakery bäckerei boulangerie patisserie "
     "shop store boutique gallery galerie galleria кафе ресторан бар магазин кофейня καφέ "
-    "εστιατόριο مقهى مطعم קפה מסעדת"
+    "εστιατόριο مقهى مطعم קפה מסעדת kawiarnia kavarna restaurace restoran ravintola kahvila "
+    "étterem kávézó panadería padaria panificio pasticceria gelateria bakkerij piekarnia kafe "
+    "lokantası warung кав'ярня пекарня كافه رستوران कैफे रेस्टोरेंट"
 )
 IGNORED_WORDS = frozenset(split_words(f"{FUNCTION_WORDS} {GENERIC_WORDS}"))
-# Generic words of scripts that put no space between words.
+# Generic words of languages in which spaces do not delimit words.
 UNSPACED_GENERIC_PATTERN = re.compile(
-    "咖啡[馆館店厅廳]?|餐[厅廳]|酒吧|カフェ|レストラン|喫茶店?|居酒屋|카페|식당|ร้าน|คาเฟ่"
+    "咖啡[馆館店厅廳]?|餐[厅廳]|酒吧|カフェ|レストラン|喫茶店?|居酒屋|카페|식당|ร้าน|คาเฟ่|"
+    r"\b(?:nha hang|ca phe)\b"
 )
 
 
@@ -66,6 +69,11 @@ def get_letters(name: str) -> str:
     return normalize_text(name).replace(" ", "") or name
 
 
+def get_width(text: str) -> int:
+    """Return the length of `text`, counting each Chinese, Japanese or Korean character twice."""
+    return sum(2 if unicodedata.east_asian_width(character) == "W" else 1 for character in text)
+
+
 def get_numbers(text: str) -> set[tuple[int, ...]]:
     """Return each run of digits, in any script, as its digit values."""
     return {tuple(map(unicodedata.decimal, digits)) for digits in re.findall(r"\d+", text)}
@@ -91,10 +99,16 @@ def do_names_match(first_name: str | None, second_name: str | None) -> bool:
     return (
         are_words_contained(first, second)
         or are_words_contained(second, first)
-        or (len(shorter) >= MIN_CONTAINED_LENGTH and shorter in longer)
+        or (shorter in longer and get_width(shorter) >= MIN_CONTAINED_WIDTH)
         or fuzz.ratio(shorter, longer) >= MIN_SIMILARITY_PERCENT
         or get_letters(first_name) == get_letters(second_name)
     )
+
+
+def is_extension(name: str, previous_name: str) -> bool:
+    """Return whether `name` only adds words, which may complete a generic name such as Bakery."""
+    previous_words = set(split_words(previous_name))
+    return bool(previous_words) and previous_words <= set(split_words(name))
 
 
 def is_translation(previous_tags: dict[str, str], tags: dict[str, str]) -> bool:

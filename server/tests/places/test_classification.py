@@ -96,6 +96,10 @@ def test_date_decides_the_state_where_it_parses(tags, expected):
     ("value", "expected"),
     [
         (" 2028-2-3 ", (date(2028, 2, 3), "day", date(2028, 2, 3))),
+        ("2028/02/03", (date(2028, 2, 3), "day", date(2028, 2, 3))),
+        ("3.2.2028", (date(2028, 2, 3), "day", date(2028, 2, 3))),
+        ("2028-02-03T10:00", (date(2028, 2, 3), "day", date(2028, 2, 3))),
+        ("03/02/2028", (None, None, None)),
         ("2028-02", (date(2028, 2, 1), "month", date(2028, 3, 1))),
         ("2028", (date(2028, 1, 1), "year", date(2029, 1, 1))),
     ],
@@ -104,6 +108,16 @@ def test_period_opens_on_the_day_after_it_ends(value, expected):
     place = Place(**build_values({"amenity": "cafe", "opening_date": value}))
 
     assert (place.opening_date, place.opening_date_precision, place.opens_on) == expected
+
+
+@pytest.mark.parametrize("value", ["~1920", "1920s", "1886..1888", "1970-11;2006-05", "3/4/2016"])
+def test_inexact_start_date_with_only_old_years_is_established(value):
+    assert is_established({"start_date": value}, NOW)
+
+
+@pytest.mark.parametrize("value", ["late 2026", "1970;2027", "recently"])
+def test_other_inexact_start_dates_are_ignored(value):
+    assert not is_established({"start_date": value}, NOW)
 
 
 @pytest.mark.parametrize(

@@ -138,3 +138,60 @@ async def test_preopening_duplicates_in_the_baseline_open_once(watch):
     await watch.poll_at("2027-04-01T09:00Z")
 
     assert await watch.get_states() == [("Kiln", "open")]
+
+
+@pytest.mark.parametrize(
+    ("known_tags", "unseen_tags"),
+    [
+        (build_cafe_tags("かまど", **{"name:en": "Kiln"}), build_cafe_tags("Kiln")),
+        (build_cafe_tags("Kiln"), build_cafe_tags("Печь", **{"name:en": "Kiln"})),
+    ],
+)
+async def test_duplicate_in_another_language_is_silent(watch, known_tags, unseen_tags):
+    watch.add_old_place(known_tags)
+    await watch.watch_area()
+    watch.add_place(unseen_tags, distance_m=210)
+
+    await watch.poll()
+
+    assert await watch.get_openings() == []
+
+
+async def test_two_unnamed_places_that_gain_one_name_together_keep_one_opening(watch):
+    await watch.watch_area()
+    place_ids = [watch.add_place(build_cafe_tags(None), distance_m=value) for value in (200, 210)]
+    await watch.poll()
+    for place_id in place_ids:
+        watch.retag_place(place_id, build_cafe_tags("Kiln"))
+
+    await watch.poll()
+
+    assert await watch.get_states() == [("Kiln", "open"), ("Kiln", "withdrawn")]
+
+
+@pytest.mark.parametrize("planned_name", [None, "Unit 4"])
+async def test_planned_place_that_opens_as_a_duplicate_is_silent(watch, planned_name):
+    planned_id = watch.add_old_place(build_cafe_tags(planned_name, prefix="planned"))
+    await watch.watch_area()
+    watch.add_place(build_cafe_tags("Kiln"), distance_m=210)
+    await watch.poll()
+    watch.retag_place(planned_id, build_cafe_tags("Kiln"))
+
+    await watch.poll()
+
+    assert await watch.get_alert_kinds() == ["open"]
+
+
+async def test_opening_follows_a_redraw_that_is_named_later(watch):
+    tags = build_cafe_tags(prefix="construction")
+    await watch.watch_area()
+    node_id = watch.add_place(tags)
+    await watch.poll()
+    watch.overpass.delete_element(node_id)
+    way_id = watch.add_place(build_cafe_tags(None, prefix="construction"), element_type="way")
+    await watch.poll()
+    watch.retag_place(way_id, tags)
+
+    await watch.poll()
+
+    assert await watch.get_states() == [("Kiln", "preopening"), ("Kiln", "withdrawn")]

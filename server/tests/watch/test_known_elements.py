@@ -125,3 +125,17 @@ async def test_suppression_withdraws_openings_and_prevents_new_ones(watch, sessi
 
 async def test_suppression_of_an_unknown_place_returns_false(session, clock):
     assert not await suppress_place(session, "node/404", clock.now())
+
+
+@pytest.mark.parametrize("interim_tags", [[], [{"shop": "vacant"}]])
+async def test_reverted_rename_withdraws_its_opening_and_gives_no_other(watch, interim_tags):
+    fern_tags = build_cafe_tags("Fern")
+    await replay_edits(watch, fern_tags, build_cafe_tags("Kiln"), *interim_tags, fern_tags)
+
+    assert await watch.get_states() == [("Fern", "withdrawn")]
+
+
+async def test_generic_name_that_is_completed_gives_no_opening(watch):
+    await replay_edits(watch, build_cafe_tags("Bakery"), build_cafe_tags("Kiln Bakery"))
+
+    assert await watch.get_openings() == []
