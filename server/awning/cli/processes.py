@@ -63,6 +63,8 @@ def start_api() -> None:
         log_config=None,
         access_log=False,
         server_header=False,
+        # The HTTP clients of iOS and Android would write requests and responses to disk.
+        headers=[("Cache-Control", "no-store")],
         ws_max_size=MAX_SOCKET_MESSAGE_BYTE_COUNT,
         timeout_graceful_shutdown=API_SHUTDOWN_TIMEOUT_SECONDS,
     )
