@@ -20,10 +20,13 @@ test.each([
   expect(screen.queryByRole('heading')).toBeNull();
 });
 
-test('a removed device can go on to join again', async () => {
-  const {getRoute} = await renderNotice('device_removed');
+test.each(['device_removed', 'credentials_missing'] as const)(
+  '%s offers to join again',
+  async reason => {
+    const {getRoute} = await renderNotice(reason);
 
-  await pressButton('I have a sync code');
+    await pressButton('I have a sync code');
 
-  expect(getRoute()?.name).toBe('JoinSet');
-});
+    expect(getRoute()?.name).toBe('JoinSet');
+  },
+);

@@ -12,13 +12,21 @@ import {Text} from '../../components/Text';
 const NOTICES = {
   device_removed: {
     title: 'This device was removed',
+    dismissLabel: 'Start afresh',
     message:
       'Another device removed it from your set, so your areas and feed were cleared here. Start afresh, or join again with the new sync code.',
   },
   sync_set_deleted: {
     title: 'Your data was deleted',
+    dismissLabel: 'Start afresh',
     message:
       'Another of your devices chose "Delete my data". Your areas, feed and settings are gone from our server and from this device.',
+  },
+  credentials_missing: {
+    title: 'Restored from a backup',
+    dismissLabel: 'Continue without it',
+    message:
+      "Your areas and settings are here, but a backup doesn't include your sync code. Enter it to get your feed, plan and linked devices back.",
   },
 };
 
@@ -32,7 +40,7 @@ export function MembershipEndedNotice() {
   }
 
   const dismissNotice = () => dispatch(membershipEndAcknowledged());
-  const {title, message} = NOTICES[reason];
+  const {title, message, dismissLabel} = NOTICES[reason];
   return (
     <Sheet
       isVisible
@@ -40,8 +48,8 @@ export function MembershipEndedNotice() {
       onClose={dismissNotice}
       footer={
         <>
-          <Button label="Start afresh" onPress={dismissNotice} />
-          {reason === 'device_removed' && (
+          <Button label={dismissLabel} onPress={dismissNotice} />
+          {reason !== 'sync_set_deleted' && (
             <Button
               label="I have a sync code"
               variant="text"
