@@ -7,7 +7,9 @@ from sqlalchemy import exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.bulk import is_any_of
+from awning.openings.models import Opening
 from awning.openings.publishing import publish_events
+from awning.openings.relocation import update_distances
 from awning.places.changes import CellHistory, PlaceChange
 from awning.places.dates import get_local_date
 from awning.places.detection import detect_events
@@ -74,7 +76,11 @@ async def apply_response(
         response.elements[change.place.id] for change in changes if change.previous is None
     ]
     creation_windows = await get_creation_windows(session, unseen_elements)
-    await publish_events(session, await detect_events(session, changes, creation_windows, now), now)
+    publications = await detect_events(session, changes, creation_windows, now)
+    await publish_events(session, publications, now)
+    # An edit or a redraw may have moved the place of an earlier event.
+    if event_ids := [item.event.id for item in publications if item.event.detected_at < now]:
+        await update_distances(session, is_any_of(Opening.event_id, event_ids))
     await record_watermarks(session, response.elements.values(), poll_started_at)
     await advance_cells(session, fetch, changes, response.base_time, poll_started_at)
 

@@ -1,7 +1,8 @@
 import pytest
 
+from awning.geo import move_point
 from awning.places.suppression import suppress_place
-from tests.watch.harness import build_cafe_tags
+from tests.watch.harness import CENTER, build_cafe_tags
 
 
 async def replay_edits(watch, baseline_tags, *edits):
@@ -139,3 +140,15 @@ async def test_generic_name_that_is_completed_gives_no_opening(watch):
     await replay_edits(watch, build_cafe_tags("Bakery"), build_cafe_tags("Kiln Bakery"))
 
     assert await watch.get_openings() == []
+
+
+async def test_corrected_position_corrects_the_distance_of_an_opening(watch):
+    await watch.watch_area()
+    place_id = watch.add_place(build_cafe_tags(), distance_m=200)
+    await watch.poll()
+    lat, lon = move_point(*CENTER, 320, 0)
+    watch.overpass.edit_element(place_id, lat=lat, lon=lon)
+
+    await watch.poll()
+
+    assert [opening.distance_m for opening in await watch.get_openings()] == [320]

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -7,6 +8,7 @@ from awning.geo import move_point
 from awning.places.models import Place
 from awning.plans.models import Plan
 from awning.watch.models import Cell
+from awning.worker import run_due_jobs
 from dev.fake_overpass import Failure
 from tests.watch.harness import CENTER, build_cafe_tags
 
@@ -27,6 +29,14 @@ async def test_no_request_is_sent_before_the_interval_ends(watch):
     await watch.watch_area()
 
     await watch.poll(after=timedelta(minutes=14))
+
+    assert watch.overpass.request_count == 1
+
+
+async def test_two_workers_send_a_due_request_once(watch):
+    await watch.create_area()
+
+    await asyncio.gather(run_due_jobs(watch.context), run_due_jobs(watch.context))
 
     assert watch.overpass.request_count == 1
 
