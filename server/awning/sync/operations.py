@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.settings import update_preferences
 from awning.areas.editor import load_area_editor
+from awning.bulk import build_bulk_insert
 from awning.config import Settings
 from awning.errors import ApiError
 from awning.live.notifications import notify_changed
@@ -33,17 +34,43 @@ def clamp_write_time(updated_at: datetime, now: datetime) -> datetime:
     return min(max(updated_at, EARLIEST_WRITE_TIME), now).astimezone(UTC)
 
 
+def build_deletion_id(area_id: str) -> str:
+    """Return the id under which any delete of `area_id` is recorded, besides its own."""
+    return f"deleteArea:{area_id}"
+
+
 async def exclude_applied_operations(
     session: AsyncSession, sync_set_id: str, operations: Sequence[Operation]
 ) -> list[Operation]:
+    """Also exclude a create that its delete overtook, which left no tombstone."""
     operations_by_id = {operation.id: operation for operation in operations}
+    create_ids = {
+        build_deletion_id(operation.area_id): operation.id
+        for operation in operations
+        if isinstance(operation, CreateArea)
+    }
     query = select(AppliedOperation.operation_id).where(
         AppliedOperation.sync_set_id == sync_set_id,
-        AppliedOperation.operation_id.in_(operations_by_id),
+        AppliedOperation.operation_id.in_([*operations_by_id, *create_ids]),
     )
     for applied_id in await session.scalars(query):
-        del operations_by_id[applied_id]
+        operations_by_id.pop(create_ids.get(applied_id, applied_id), None)
     return list(operations_by_id.values())
+
+
+async def record_operations(
+    session: AsyncSession, sync_set_id: str, operations: Sequence[Operation], now: datetime
+) -> None:
+    operation_ids = [operation.id for operation in operations] + [
+        build_deletion_id(operation.area_id)
+        for operation in operations
+        if isinstance(operation, DeleteArea)
+    ]
+    rows = [
+        {"sync_set_id": sync_set_id, "operation_id": operation_id, "applied_at": now}
+        for operation_id in operation_ids
+    ]
+    await session.execute(build_bulk_insert(AppliedOperation, rows).on_conflict_do_nothing())
 
 
 async def apply_operations(
@@ -69,6 +96,7 @@ async def apply_operations(
     flag_editor = await load_flag_editor(session, sync_set_id, event_ids)
 
     preferences_by_time = {}
+    applied_operations = []
     rejections = []
     for operation in operations:
         updated_at = clamp_write_time(operation.updated_at, now)
@@ -98,9 +126,7 @@ async def apply_operations(
                 )
             )
         else:
-            session.add(
-                AppliedOperation(sync_set_id=sync_set_id, operation_id=operation.id, applied_at=now)
-            )
+            applied_operations.append(operation)
 
     await flag_editor.save(session)
     await area_editor.save(session, now)
@@ -108,7 +134,8 @@ async def apply_operations(
         latest_time = max(preferences_by_time)
         preferences = preferences_by_time[latest_time]
         await update_preferences(session, sync_set_id, preferences, latest_time, now)
-    if len(rejections) < len(operations):
+    if applied_operations:
+        await record_operations(session, sync_set_id, applied_operations, now)
         topics = [Topic.STATE, Topic.FEED] if area_editor.changes_feed else [Topic.STATE]
         await notify_changed(session, [sync_set_id], topics)
     return rejections

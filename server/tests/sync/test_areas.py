@@ -155,6 +155,14 @@ async def test_delete_of_an_unknown_area_succeeds(client, member):
     assert (await sync_member(client, member, build_delete_area(generate())))["rejections"] == []
 
 
+async def test_create_that_arrives_after_its_delete_is_ignored(client, member):
+    await sync_member(client, member, build_delete_area(AREA_ID))
+
+    response = await sync_member(client, member, build_create_area(AREA_ID))
+
+    assert (get_area_names(response), response["rejections"]) == ([], [])
+
+
 async def test_device_offline_for_31_days_does_not_restore_a_deleted_area(
     client, context, clock, member
 ):
