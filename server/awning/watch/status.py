@@ -107,6 +107,16 @@ async def get_place_counts(
 
 
 async def get_overpass_lag(session: AsyncSession, now: datetime) -> timedelta | None:
-    """Return the age of the oldest data of any watched cell, or None if no cell has data."""
-    oldest_time = await session.scalar(select(func.min(CURRENT_AS_OF)))
+    """Return the age of the oldest data of any watched cell, or None if no cell is watched.
+
+    A cell without data counts from the time it was requested.
+    """
+    data_time = select(func.min(CURRENT_AS_OF)).scalar_subquery()
+    request_time = (
+        select(func.min(AreaCell.watched_since))
+        .join(Cell, Cell.id == AreaCell.cell_id)
+        .where(Cell.cursor.is_(None))
+        .scalar_subquery()
+    )
+    oldest_time: datetime | None = await session.scalar(select(func.least(data_time, request_time)))
     return None if oldest_time is None else now - oldest_time

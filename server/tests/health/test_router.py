@@ -5,7 +5,10 @@ from pydantic import PostgresDsn
 
 from awning.health.heartbeat import record_heartbeat
 from awning.main import create_app
+from awning.watch.cells import reconcile_cells
+from awning.watch.coverage import update_coverage
 from awning.watch.models import Cell
+from tests.factories import create_area, create_device
 from tests.processes import find_free_port
 
 
@@ -36,6 +39,22 @@ async def test_lagging_overpass_degrades_the_service(client, context, session, c
     await record_heartbeat(context)
     session.add(Cell(id=1, cursor=clock.now() - timedelta(hours=2), checked_at=clock.now()))
     await session.commit()
+
+    readiness = (await client.get("/health/ready")).json()
+
+    assert (readiness["status"], readiness["overpassLagSeconds"]) == ("degraded", 7200)
+
+
+async def test_overpass_that_has_never_answered_degrades_the_service(
+    client, context, session, sync_set, clock
+):
+    area = await create_area(session, sync_set)
+    await create_device(session, sync_set)
+    await update_coverage(session, [area.id], clock.now())
+    await reconcile_cells(session, clock.now())
+    await session.commit()
+    clock.advance(timedelta(hours=2))
+    await record_heartbeat(context)
 
     readiness = (await client.get("/health/ready")).json()
 
