@@ -1,5 +1,7 @@
 """Observes and terminates the PostgreSQL backends of the test's own temporary database."""
 
+from contextlib import asynccontextmanager
+
 from sqlalchemy import text
 
 from tests.processes import wait_until
@@ -10,6 +12,19 @@ OTHER_BACKENDS = (
 )
 IS_LISTENING = "query LIKE 'LISTEN %' AND state = 'idle'"
 IS_BLOCKED = "wait_event_type = 'Lock'"
+
+
+def build_blocked_condition(table_name):
+    requests = f"pg_locks WHERE relation = '{table_name}'::regclass AND NOT granted"
+    return f"pid IN (SELECT pid FROM {requests})"
+
+
+@asynccontextmanager
+async def block_writes(context, table_name):
+    """Stop every other transaction at its first write to the table."""
+    async with context.engine.begin() as connection:
+        await connection.execute(text(f"LOCK {table_name} IN SHARE MODE"))
+        yield
 
 
 async def count_backends(context, condition):

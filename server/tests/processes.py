@@ -9,11 +9,16 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import NamedTemporaryFile
 
+import httpx
+import pytest
+
 from awning.config import Settings
 from tests.factories import SECRET_KEY
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 TIMEOUT_SECONDS = 60
+# These tests run one after another, which keeps `pytest -n auto` within 100 connections.
+PROCESS_GROUP = pytest.mark.xdist_group("processes")
 
 
 @dataclass(frozen=True)
@@ -26,6 +31,11 @@ class RunningProcess:
 
     async def wait_for_exit(self):
         return await asyncio.wait_for(self.process.wait(), TIMEOUT_SECONDS)
+
+
+@dataclass(frozen=True)
+class RunningApi(RunningProcess):
+    client: httpx.AsyncClient
 
 
 def find_free_port():
@@ -62,9 +72,28 @@ async def start_module(environment, *arguments, cwd=SERVER_DIRECTORY):
                 await process.wait()
 
 
-async def wait_until(get_result):
+@asynccontextmanager
+async def start_api(environment, cwd=SERVER_DIRECTORY):
+    """Run the production API on a free port, and yield once it answers."""
+    port = find_free_port()
+    environment = environment | {"API_PORT": str(port)}
+    client = httpx.AsyncClient(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS)
+    async with start_module(environment, "awning", "api", cwd=cwd) as api, client:
+
+        async def is_live():
+            assert api.process.returncode is None, api.read_output()
+            try:
+                return (await client.get("/health/live")).is_success
+            except httpx.ConnectError:
+                return False
+
+        await wait_until(is_live)
+        yield RunningApi(api.process, api.output_path, client)
+
+
+async def wait_until(get_result, *arguments):
     """Return the first truthy result of the coroutine function `get_result`."""
     async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not (result := await get_result()):  # noqa: ASYNC110
+        while not (result := await get_result(*arguments)):  # noqa: ASYNC110
             await asyncio.sleep(0.05)
     return result

@@ -1,14 +1,16 @@
-"""Serves an app on a free loopback port, for tests that need real connections."""
+"""Runs the worker, or an app on a free loopback port, inside the test's process."""
 
 import asyncio
 import json
 import socket
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 import httpx
 import uvicorn
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
+
+from awning.worker import run_worker
 
 TIMEOUT_SECONDS = 30
 
@@ -27,6 +29,17 @@ async def serve_app(app, **config):
         finally:
             server.should_exit = True
             await server_task
+
+
+@asynccontextmanager
+async def serve_worker(context):
+    worker_task = asyncio.create_task(run_worker(context))
+    try:
+        yield
+    finally:
+        worker_task.cancel()
+        with suppress(asyncio.CancelledError):
+            await worker_task
 
 
 def connect_socket(client):
@@ -51,6 +64,14 @@ async def open_socket(client, member):
 async def receive_message(websocket):
     async with asyncio.timeout(TIMEOUT_SECONDS):
         return json.loads(await websocket.recv())
+
+
+async def receive_push(websocket):
+    """Return the payload of the next push, skipping other messages."""
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while (message := await receive_message(websocket))["type"] != "push":
+            pass
+    return message["payload"]
 
 
 async def receive_close_frame(websocket):

@@ -14,18 +14,20 @@ from awning.plans.models import Plan
 from dev.fake_overpass import INTERPRETER_PATH, FakeOverpass
 from dev.fake_receipts import FakeReceipt
 from dev.router import router as dev_router
-from tests.api_helpers import build_create_area, get_error, parse_member, post_sync_set, sync_member
-from tests.factories import generate_device_token
+from tests.api_helpers import build_create_area, get_error, register_member, sync_member
 from tests.processes import (
+    PROCESS_GROUP,
     SERVER_DIRECTORY,
-    TIMEOUT_SECONDS,
     RunningProcess,
     build_environment,
     find_free_port,
+    start_api,
     start_module,
     wait_until,
 )
-from tests.servers import open_socket, receive_message, serve_app
+from tests.servers import open_socket, receive_push, serve_app
+
+pytestmark = PROCESS_GROUP
 
 
 @dataclass(frozen=True)
@@ -55,20 +57,11 @@ def start_command(database_url, empty_database, image_directory):
 
 
 @pytest.fixture
-async def deployment(start_command):
-    port, metrics_port = find_free_port(), find_free_port()
-    client = httpx.AsyncClient(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS)
-    async with start_command("api", API_PORT=port, METRICS_PORT=metrics_port) as api, client:
-
-        async def is_live():
-            assert api.process.returncode is None, api.read_output()
-            try:
-                return (await client.get("/health/live")).is_success
-            except httpx.ConnectError:
-                return False
-
-        await wait_until(is_live)
-        yield Deployment(client, api, f"http://127.0.0.1:{metrics_port}/metrics")
+async def deployment(database_url, empty_database, image_directory):
+    metrics_port = find_free_port()
+    environment = build_environment(database_url, METRICS_PORT=metrics_port)
+    async with start_api(environment, cwd=image_directory) as api:
+        yield Deployment(api.client, api, f"http://127.0.0.1:{metrics_port}/metrics")
 
 
 @asynccontextmanager
@@ -79,17 +72,6 @@ async def start_worker(start_command, overpass):
             "worker", OVERPASS_URL=url, OVERPASS_POLL_INTERVAL_SECONDS=1
         ) as worker:
             yield worker
-
-
-async def register_device(client):
-    device_token = generate_device_token()
-    return parse_member(await post_sync_set(client, device_token), device_token)
-
-
-async def receive_push(websocket):
-    while (message := await receive_message(websocket))["type"] != "push":
-        pass
-    return message["payload"]
 
 
 async def test_production_api_has_no_dev_or_metrics_route(deployment):
@@ -104,7 +86,7 @@ async def test_production_api_has_no_dev_or_metrics_route(deployment):
 
 
 async def test_production_api_refuses_a_fake_receipt(deployment):
-    member = await register_device(deployment.client)
+    member = await register_member(deployment.client)
     expires_at = datetime(2200, 1, 1, tzinfo=UTC)
     receipt = FakeReceipt(
         subscription_id="s", plan=Plan.PRO, expires_at=expires_at, will_renew=True
@@ -122,7 +104,7 @@ async def test_area_created_over_http_receives_an_opening_on_its_socket(deployme
     overpass = FakeOverpass(SystemClock())
     async with start_command("migrate") as migration:
         assert await migration.wait_for_exit() == 0
-    member = await register_device(client)
+    member = await register_member(client)
     async with start_command("grant-plan", "pro", member.sync_code, "--days", "30") as grant:
         assert await grant.wait_for_exit() == 0
 

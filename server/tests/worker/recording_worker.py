@@ -25,6 +25,11 @@ class RecordingPush:
         await asyncio.sleep(self.duration_seconds)
 
 
+def read_sends(*paths):
+    """Return the (token, push id) of each recorded send."""
+    return [tuple(line.split()) for path in paths for line in path.read_text().splitlines()]
+
+
 if __name__ == "__main__":
     settings = Settings()
     with open(sys.argv[1], "a") as output:

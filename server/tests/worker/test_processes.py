@@ -12,7 +12,10 @@ from awning.plans.models import Plan
 from awning.sync_sets.models import Device
 from tests.factories import create_area, create_device, create_sync_set
 from tests.place_factories import create_opening
-from tests.processes import build_environment, start_module, wait_until
+from tests.processes import PROCESS_GROUP, build_environment, start_module, wait_until
+from tests.worker.recording_worker import read_sends
+
+pytestmark = PROCESS_GROUP
 
 SYNC_SET_COUNT = 20
 PLAN_EXPIRY = datetime(2200, 1, 1, tzinfo=UTC)
@@ -48,10 +51,6 @@ async def announce_place(session, areas):
     requests = [AlertRequest(each.sync_set_id, each.event_id, AlertKind.OPEN) for each in openings]
     await enqueue_alerts(session, requests, now)
     await session.commit()
-
-
-def read_sends(*paths):
-    return [tuple(line.split()) for path in paths for line in path.read_text().splitlines()]
 
 
 async def wait_for_send(path):
