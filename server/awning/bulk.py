@@ -14,6 +14,7 @@ from sqlalchemy import (
     column,
     func,
     literal,
+    select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, Insert, insert
 from sqlalchemy.orm import QueryableAttribute
@@ -41,3 +42,19 @@ def build_recordset(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> Tab
 
 def build_bulk_insert(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> Insert:
     return insert(model).from_select(list(rows[0]), build_recordset(model, rows).select())
+
+
+def build_unnested_insert(
+    model: type[Base], groups: Sequence[Mapping[str, Any]], list_names: Collection[str]
+) -> Insert:
+    """Like `build_bulk_insert`, but the values that a group's rows share are passed only once.
+
+    The columns `list_names` of each group hold lists of equal length, with one element per row.
+    """
+    types = {name: model.__table__.c[name].type for name in groups[0]}
+    columns = [
+        column(name, ARRAY(type_) if name in list_names else type_) for name, type_ in types.items()
+    ]
+    table = build_json_table(columns, groups)
+    values = (func.unnest(value) if value.name in list_names else value for value in table.c)
+    return insert(model).from_select(list(types), select(*values))

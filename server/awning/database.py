@@ -16,6 +16,10 @@ from awning.config import DatabaseSettings
 KEEPALIVE_PARAMETERS = {"keepalives_idle": 15, "keepalives_interval": 5, "keepalives_count": 3}
 SERVER_PARAMETERS = {
     "timezone": "UTC",
+    # Compiling a statement takes longer than running any of this application's.
+    "jit": "off",
+    # The default assumes rotating disks, and scans whole tables to join a batch of rows.
+    "random_page_cost": 1.1,
     **{f"tcp_{name}": value for name, value in KEEPALIVE_PARAMETERS.items()},
 }
 CONNECTION_PARAMETERS: dict[str, Any] = {
@@ -36,7 +40,8 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar[dict[Any, Any]] = {
-        str: Text,
+        # Comparing bytes is faster than any locale, and makes the order equal on every server.
+        str: Text(collation="C"),
         datetime: DateTime(timezone=True),
         PythonEnum: Enum(
             PythonEnum,

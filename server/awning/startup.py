@@ -1,5 +1,6 @@
-"""Checks that stop a command with the name of the setting to correct."""
+"""Prepares a process. A failed check stops it with the name of the setting to correct."""
 
+import gc
 import socket
 from ipaddress import IPv4Address, IPv6Address
 from pathlib import Path
@@ -15,6 +16,7 @@ from sqlalchemy.exc import DBAPIError
 
 from awning.config import DatabaseSettings, Settings
 from awning.database import CONNECTION_PARAMETERS, build_database_url
+from awning.logs import configure_logging
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
@@ -67,3 +69,10 @@ def check_listen_address(prefix: str, host: IPv4Address | IPv6Address, port: int
         socket.create_server((str(host), port), family=family).close()
     except OSError as error:
         raise SystemExit(f"{prefix}_HOST, {prefix}_PORT: {error.strerror}") from None
+
+
+def prepare_process(log_level: str) -> None:
+    """Configure a long-running process. Call it after the imports."""
+    configure_logging(log_level)
+    # Every full collection would otherwise traverse the imported modules and stall the event loop.
+    gc.freeze()

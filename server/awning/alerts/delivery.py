@@ -17,13 +17,14 @@ from awning.alerts.outbox import load_schedules
 from awning.alerts.push_service import InvalidPushTokenError
 from awning.alerts.schedule import AlertSchedule, get_delivery_time
 from awning.alerts.schemas import PushPayload
+from awning.bulk import build_recordset
 from awning.context import Context
 from awning.sync_sets.models import Device
 
 RETRY_DELAYS = (timedelta(seconds=10), timedelta(minutes=1), timedelta(minutes=5))
 # A delivery that quiet hours hold is checked this often, in case the settings have changed.
 HOLD_CHECK_INTERVAL = timedelta(minutes=5)
-CLAIM_SIZE = 100
+CLAIM_SIZE = 250
 MAX_IN_FLIGHT_COUNT = 500
 # How long a batch may delay the next one. Slower sends continue in the background.
 BATCH_TIMEOUT_SECONDS = 0.1
@@ -159,8 +160,9 @@ def get_quiet_until(push: Push, schedule: AlertSchedule, now: datetime) -> datet
 
 
 def match_deliveries(attempts: Sequence[Attempt]) -> ColumnElement[bool]:
-    keys = [(attempt.payload.id, attempt.device_id) for attempt in attempts]
-    return tuple_(Delivery.push_id, Delivery.device_id).in_(keys)
+    rows = [{"push_id": attempt.payload.id, "device_id": attempt.device_id} for attempt in attempts]
+    keys = build_recordset(Delivery, rows)
+    return (Delivery.push_id == keys.c.push_id) & (Delivery.device_id == keys.c.device_id)
 
 
 async def record_outcomes(
@@ -190,10 +192,15 @@ async def record_outcomes(
         else:
             finished.append(attempt)
     if finished:
-        await session.execute(delete(Delivery).where(match_deliveries(finished)))
+        await session.execute(
+            delete(Delivery)
+            .where(match_deliveries(finished))
+            .execution_options(synchronize_session=False)
+        )
     for (failure_count, due_at), attempts in postponed.items():
         await session.execute(
             update(Delivery)
             .where(match_deliveries(attempts))
             .values(failure_count=failure_count, due_at=due_at)
+            .execution_options(synchronize_session=False)
         )

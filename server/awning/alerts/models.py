@@ -69,7 +69,7 @@ class Alert(Base):
     # The local date of the alert's digest, which quiet hours can hold until the next day.
     digest_date: Mapped[date | None]
     push_id: Mapped[str | None] = mapped_column(ForeignKey("pushes.id", ondelete="CASCADE"))
-    created_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime]
 
 
 class UnnamedEvent(Base):

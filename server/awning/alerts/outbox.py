@@ -1,25 +1,24 @@
 """Writes alerts and keeps their due times current."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
 from datetime import date, datetime
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, TableValuedAlias, and_, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.models import Alert, AlertKind, AlertSettings, DeliveryMode, UnnamedEvent
 from awning.alerts.schedule import AlertSchedule, get_due_time
-from awning.bulk import build_bulk_insert, build_recordset, is_any_of
+from awning.bulk import build_recordset, build_unnested_insert, is_any_of
 from awning.context import Context
 from awning.places.models import Place, PlaceEvent
 from awning.sync_sets.models import SyncSet
 from awning.wakeups import WakeableJob, wake_job
 
 
-@dataclass(frozen=True, slots=True)
-class AlertRequest:
+class AlertRequest(NamedTuple):
     sync_set_id: str
     event_id: int
     kind: AlertKind
@@ -60,37 +59,38 @@ async def enqueue_alerts(
     if not requests:
         return
     schedules = await load_schedules(session, {request.sync_set_id for request in requests})
+    sync_set_ids = defaultdict(list)
+    for sync_set_id, event_id, kind, is_digest_only, is_silent in requests:
+        key = (schedules[sync_set_id], event_id, kind, is_digest_only, is_silent)
+        sync_set_ids[key].append(sync_set_id)
+
     get_cached_due_time = cache(get_due_time)
-    rows = []
-    for request in requests:
-        schedule = schedules[request.sync_set_id]
+    groups = []
+    for (schedule, event_id, kind, is_digest_only, is_silent), ids in sync_set_ids.items():
         mode = schedule.effective_mode
-        due_time = get_cached_due_time(now, mode, schedule, is_digest_only=request.is_digest_only)
-        rows.append(
+        due_time = get_cached_due_time(now, mode, schedule, is_digest_only=is_digest_only)
+        groups.append(
             {
-                "sync_set_id": request.sync_set_id,
-                "event_id": request.event_id,
-                "kind": request.kind,
-                "is_digest_only": request.is_digest_only,
-                "is_silent": request.is_silent,
+                "sync_set_id": ids,
+                "event_id": event_id,
+                "kind": kind,
+                "is_digest_only": is_digest_only,
+                "is_silent": is_silent,
                 "mode": mode,
                 "due_at": due_time.due_at,
                 "digest_date": due_time.digest_date,
                 "created_at": now,
             }
         )
-    await session.execute(build_bulk_insert(Alert, rows).on_conflict_do_nothing())
+    insertion = build_unnested_insert(Alert, groups, ["sync_set_id"])
+    await session.execute(insertion.on_conflict_do_nothing())
     await wake_job(session, WakeableJob.CREATE_PUSHES)
 
 
-def match_pending_alerts(
-    recordset: TableValuedAlias, rows: Sequence[dict[str, Any]]
-) -> ColumnElement[bool]:
+def match_pending_alerts(recordset: TableValuedAlias) -> ColumnElement[bool]:
     return and_(
         *(column == recordset.c[column.name] for column in Alert.__table__.primary_key),
         Alert.push_id.is_(None),
-        # Redundant, but the planner has no statistics on `recordset` and would scan the table.
-        is_any_of(Alert.sync_set_id, {row["sync_set_id"] for row in rows}),
     )
 
 
@@ -101,7 +101,7 @@ async def update_alerts(session: AsyncSession, rows: Sequence[dict[str, Any]]) -
         names = [name for name in rows[0] if not Alert.__table__.c[name].primary_key]
         await session.execute(
             update(Alert)
-            .where(match_pending_alerts(recordset, rows))
+            .where(match_pending_alerts(recordset))
             .values({name: recordset.c[name] for name in names})
             .execution_options(synchronize_session=False)
         )
@@ -111,7 +111,7 @@ async def delete_alerts(session: AsyncSession, keys: Sequence[dict[str, Any]]) -
     if keys:
         await session.execute(
             delete(Alert)
-            .where(match_pending_alerts(build_recordset(Alert, keys), keys))
+            .where(match_pending_alerts(build_recordset(Alert, keys)))
             .execution_options(synchronize_session=False)
         )
 

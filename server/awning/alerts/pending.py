@@ -2,9 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from dataclasses import dataclass
 from datetime import date, datetime
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import and_, false, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,8 +15,7 @@ from awning.openings.models import Opening, OpeningState, PlaceFlag
 from awning.places.models import Category, DatePrecision, Place, PlaceEvent
 
 
-@dataclass(frozen=True, slots=True)
-class PendingAlert:
+class PendingAlert(NamedTuple):
     """`state`, `area_name` and `distance_m` come from the nearest active area.
 
     `state` is None if every area that contains the place is paused or deleted.
@@ -69,10 +67,10 @@ async def load_pending_alerts(
             Alert.mode,
             Alert.due_at,
             Alert.is_silent,
-            func.coalesce(PlaceFlag.hidden, false()).label("is_hidden"),
+            func.coalesce(PlaceFlag.hidden, false()),
             nearest_opening.c.state,
-            func.coalesce(nearest_opening.c.name, "").label("area_name"),
-            func.coalesce(nearest_opening.c.distance_m, 0).label("distance_m"),
+            func.coalesce(nearest_opening.c.name, ""),
+            func.coalesce(nearest_opening.c.distance_m, 0),
             Place.name,
             PlaceEvent.former_name,
             Place.category,
@@ -89,6 +87,6 @@ async def load_pending_alerts(
         .order_by(Alert.created_at.desc(), Alert.event_id.desc())
     )
     alerts = defaultdict(list)
-    for row in rows.mappings():
-        alerts[row["sync_set_id"]].append(PendingAlert(**row))
+    for alert in map(PendingAlert._make, rows.all()):
+        alerts[alert.sync_set_id].append(alert)
     return alerts

@@ -30,7 +30,7 @@ from awning.sync_sets.models import Device, SyncSet
 from awning.wakeups import WakeableJob, wake_job
 
 # A batch holds at most this many sync sets, which bounds its memory and its lock time.
-CLAIM_SIZE = 200
+CLAIM_SIZE = 500
 
 
 async def create_pushes(context: Context) -> None:

@@ -1,10 +1,12 @@
 """The text of a push: what opened, where and how far away."""
 
-import json
 import re
 from bisect import bisect_right
 from collections.abc import Sequence
 from datetime import date
+from functools import lru_cache
+
+from pydantic_core import to_json
 
 from awning.alerts.models import AlertKind, DeliveryMode
 from awning.alerts.pending import PendingAlert
@@ -22,9 +24,10 @@ CONTROL_AND_BIDI_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066
 
 
 def count_json_bytes(text: str) -> int:
-    return len(json.dumps(text, ensure_ascii=False).encode()) - len('""')
+    return len(to_json(text)) - len('""')
 
 
+@lru_cache(maxsize=20_000)
 def shorten_text(text: str, max_byte_count: int = MAX_NAME_BYTE_COUNT) -> str:
     """Return untrusted `text` as one line of at most `max_byte_count` bytes of UTF-8 JSON."""
     line = " ".join(CONTROL_AND_BIDI_CHARACTERS.sub(" ", text).split())

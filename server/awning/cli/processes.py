@@ -14,7 +14,6 @@ from prometheus_client import start_http_server
 from awning import VERSION
 from awning.config import DatabaseSettings, Settings
 from awning.context import Services, open_context
-from awning.logs import configure_logging
 from awning.main import create_production_app
 from awning.production import create_production_services
 from awning.startup import (
@@ -23,6 +22,7 @@ from awning.startup import (
     get_schema_revision,
     load_checked_settings,
     load_settings,
+    prepare_process,
 )
 from awning.worker import run_worker
 
@@ -42,7 +42,7 @@ def migrate_schema() -> None:
 
 
 def start_monitoring(settings: Settings, role: str) -> None:
-    configure_logging(settings.log_level)
+    prepare_process(settings.log_level)
     if settings.metrics_port is not None:
         check_listen_address("METRICS", settings.metrics_host, settings.metrics_port)
         start_http_server(settings.metrics_port, str(settings.metrics_host))

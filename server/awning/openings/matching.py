@@ -8,7 +8,6 @@ from typing import NamedTuple
 from sqlalchemy import any_, column, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from awning.areas.models import Area
 from awning.bulk import build_json_table
 from awning.geo import build_distance_m, build_rounded_distance_m
 from awning.places.models import Place, PlaceEvent
@@ -51,12 +50,12 @@ async def match_areas(session: AsyncSession, windows: Mapping[int, WatchWindow])
             for event_id, window in windows.items()
         ],
     )
-    distance_m = build_distance_m(Place.lat, Place.lon, Area.lat, Area.lon)
+    distance_m = build_distance_m(Place.lat, Place.lon, AreaCell.lat, AreaCell.lon)
     rows = await session.execute(
         select(
             PlaceEvent.id,
-            Area.id,
-            Area.sync_set_id,
+            AreaCell.area_id,
+            AreaCell.sync_set_id,
             SyncSet.timezone,
             AreaCell.watched_since,
             build_rounded_distance_m(distance_m),
@@ -64,13 +63,12 @@ async def match_areas(session: AsyncSession, windows: Mapping[int, WatchWindow])
         .join_from(window, PlaceEvent, PlaceEvent.id == window.c.event_id)
         .join(Place, Place.id == PlaceEvent.place_id)
         .join(AreaCell, AreaCell.cell_id == Place.cell_id)
-        .join(Area, Area.id == AreaCell.area_id)
-        .join(SyncSet, SyncSet.id == Area.sync_set_id)
+        .join(SyncSet, SyncSet.id == AreaCell.sync_set_id)
         .where(
             or_(window.c.start_at.is_(None), AreaCell.watched_since >= window.c.start_at),
             or_(window.c.end_at.is_(None), AreaCell.watched_since < window.c.end_at),
-            Place.category == any_(Area.categories),
-            distance_m <= Area.radius_m,
+            Place.category == any_(AreaCell.categories),
+            distance_m <= AreaCell.radius_m,
         )
     )
-    return [AreaMatch(*row) for row in rows]
+    return [AreaMatch._make(row) for row in rows.all()]

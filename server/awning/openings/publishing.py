@@ -1,5 +1,6 @@
 """Brings the openings of place events up to date, and enqueues their alerts."""
 
+from collections import defaultdict
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime, time
@@ -7,11 +8,12 @@ from functools import cache
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import Insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.models import AlertKind
 from awning.alerts.outbox import AlertRequest, enqueue_alerts
-from awning.bulk import build_bulk_insert, build_recordset, is_any_of
+from awning.bulk import build_recordset, build_unnested_insert, is_any_of
 from awning.live.notifications import notify_changed
 from awning.live.schemas import Topic
 from awning.openings.matching import AreaMatch, WatchWindow, match_areas
@@ -50,6 +52,8 @@ class SetOpening:
 
 # Keyed by event id and sync set id.
 SetOpenings = dict[tuple[int, str], SetOpening]
+# Keyed by the event id, state and debut time that their openings share.
+MatchGroups = dict[tuple[int, OpeningState, datetime], list[AreaMatch]]
 
 
 def get_opening_state(
@@ -170,7 +174,7 @@ async def insert_openings(
         return get_opening_state(publications[event_id], None, time_zone, now)
 
     created: SetOpenings = {}
-    rows = []
+    groups: MatchGroups = defaultdict(list)
     for match in await match_areas(session, windows):
         publication = publications[match.event_id]
         key = (match.event_id, match.sync_set_id)
@@ -183,16 +187,22 @@ async def insert_openings(
         ):
             continue
         opening = created[key] = changed.get(key) or SetOpening(state, now)
-        rows.append(
-            {
-                "area_id": match.area_id,
-                "event_id": match.event_id,
-                "sync_set_id": match.sync_set_id,
-                "state": opening.state,
-                "debut_at": opening.debut_at,
-                "distance_m": match.distance_m,
-            }
-        )
-    if rows:
-        await session.execute(build_bulk_insert(Opening, rows).on_conflict_do_nothing())
+        groups[match.event_id, opening.state, opening.debut_at].append(match)
+    if groups:
+        await session.execute(build_opening_insert(groups).on_conflict_do_nothing())
     return created
+
+
+def build_opening_insert(groups: MatchGroups) -> Insert:
+    rows = [
+        {
+            "event_id": event_id,
+            "state": state,
+            "debut_at": debut_at,
+            "area_id": [match.area_id for match in matches],
+            "sync_set_id": [match.sync_set_id for match in matches],
+            "distance_m": [match.distance_m for match in matches],
+        }
+        for (event_id, state, debut_at), matches in groups.items()
+    ]
+    return build_unnested_insert(Opening, rows, ["area_id", "sync_set_id", "distance_m"])

@@ -7,7 +7,7 @@ from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.areas.models import Area
-from awning.bulk import build_bulk_insert, build_recordset, is_any_of
+from awning.bulk import build_unnested_insert, is_any_of
 from awning.openings.relocation import relocate_openings
 from awning.places.duplicates import DUPLICATE_RADIUS_M
 from awning.sync_sets.models import Device
@@ -25,51 +25,41 @@ async def update_coverage(session: AsyncSession, area_ids: Collection[str], now:
     """
     if not area_ids:
         return
+    deleted_rows = await session.execute(
+        delete(AreaCell)
+        .where(is_any_of(AreaCell.area_id, area_ids))
+        .returning(AreaCell.area_id, AreaCell.cell_id, AreaCell.watched_since)
+        .execution_options(synchronize_session=False)
+    )
+    start_times = {(area_id, cell_id): since for area_id, cell_id, since in deleted_rows}
     active_areas = await session.execute(
-        select(Area.id, Area.lat, Area.lon, Area.radius_m).where(
+        select(
+            Area.id.label("area_id"),
+            Area.sync_set_id,
+            Area.lat,
+            Area.lon,
+            Area.radius_m,
+            Area.categories,
+        ).where(
             is_any_of(Area.id, area_ids),
             Area.deleted_at.is_(None),
             ~Area.paused,
             exists().where(Device.sync_set_id == Area.sync_set_id),
         )
     )
-    expected_keys = {
-        (area_id, cell_id)
-        for area_id, lat, lon, radius_m in active_areas
+    groups = []
+    has_new_cell = False
+    for area in active_areas:
         # The margin makes every possible duplicate of a place in the area known.
-        for cell_id in get_circle_cell_ids(lat, lon, radius_m + DUPLICATE_RADIUS_M)
-    }
-    stored_rows = await session.execute(
-        select(AreaCell.area_id, AreaCell.cell_id).where(is_any_of(AreaCell.area_id, area_ids))
-    )
-    stored_keys = {(area_id, cell_id) for area_id, cell_id in stored_rows}
-
-    await delete_area_cells(session, stored_keys - expected_keys)
-    await insert_area_cells(session, expected_keys - stored_keys, now)
+        cell_ids = get_circle_cell_ids(area.lat, area.lon, area.radius_m + DUPLICATE_RADIUS_M)
+        kept_times = [start_times.get((area.area_id, cell_id)) for cell_id in cell_ids]
+        has_new_cell |= None in kept_times
+        watched_since = [kept_time or now for kept_time in kept_times]
+        groups.append(area._asdict() | {"cell_id": cell_ids, "watched_since": watched_since})
+    if groups:
+        insertion = build_unnested_insert(AreaCell, groups, ["cell_id", "watched_since"])
+        await session.execute(insertion.on_conflict_do_nothing())
+    if has_new_cell:
+        await wake_job(session, WakeableJob.POLL_OVERPASS)
     await session.execute(delete(AreaPlaceCount).where(is_any_of(AreaPlaceCount.area_id, area_ids)))
     await relocate_openings(session, area_ids)
-
-
-async def delete_area_cells(session: AsyncSession, keys: set[tuple[str, int]]) -> None:
-    if not keys:
-        return
-    rows = [{"area_id": area_id, "cell_id": cell_id} for area_id, cell_id in keys]
-    obsolete = build_recordset(AreaCell, rows)
-    await session.execute(
-        delete(AreaCell)
-        .where(AreaCell.area_id == obsolete.c.area_id, AreaCell.cell_id == obsolete.c.cell_id)
-        .execution_options(synchronize_session=False)
-    )
-
-
-async def insert_area_cells(
-    session: AsyncSession, keys: set[tuple[str, int]], now: datetime
-) -> None:
-    if not keys:
-        return
-    rows = [
-        {"area_id": area_id, "cell_id": cell_id, "watched_since": now}
-        for area_id, cell_id in sorted(keys)
-    ]
-    await session.execute(build_bulk_insert(AreaCell, rows).on_conflict_do_nothing())
-    await wake_job(session, WakeableJob.POLL_OVERPASS)

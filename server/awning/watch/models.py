@@ -1,6 +1,7 @@
 from datetime import date, datetime
 
-from sqlalchemy import BigInteger, ForeignKey, Identity
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.database import Base
@@ -14,12 +15,28 @@ class AreaCell(Base):
     """
 
     __tablename__ = "area_cells"
-
-    cell_id: Mapped[int] = mapped_column(primary_key=True)
-    area_id: Mapped[str] = mapped_column(
-        ForeignKey("areas.id", ondelete="CASCADE"), primary_key=True, index=True
+    __table_args__ = (
+        Index(
+            None,
+            "cell_id",
+            postgresql_include=[
+                *("area_id", "watched_since", "sync_set_id"),
+                *("lat", "lon", "radius_m", "categories"),
+            ],
+        ),
     )
+
+    area_id: Mapped[str] = mapped_column(
+        ForeignKey("areas.id", ondelete="CASCADE"), primary_key=True
+    )
+    cell_id: Mapped[int] = mapped_column(primary_key=True)
     watched_since: Mapped[datetime]
+    # Copied from the area, so that matching reads nothing but one range of the cell index.
+    sync_set_id: Mapped[str]
+    lat: Mapped[float]
+    lon: Mapped[float]
+    radius_m: Mapped[int]
+    categories: Mapped[list[str]] = mapped_column(ARRAY(Text))
 
 
 class Cell(Base):

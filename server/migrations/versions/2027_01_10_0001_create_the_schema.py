@@ -34,20 +34,20 @@ def upgrade() -> None:
     )
     op.create_table(
         "heartbeats",
-        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(collation="C"), nullable=False),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("role", name=op.f("pk_heartbeats")),
     )
     op.create_table(
         "id_watermarks",
-        sa.Column("element_type", sa.Text(), nullable=False),
+        sa.Column("element_type", sa.Text(collation="C"), nullable=False),
         sa.Column("element_id", sa.BigInteger(), nullable=False),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("element_type", "element_id", name=op.f("pk_id_watermarks")),
     )
     op.create_table(
         "overpass_backoffs",
-        sa.Column("host", sa.Text(), nullable=False),
+        sa.Column("host", sa.Text(collation="C"), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("host", name=op.f("pk_overpass_backoffs")),
@@ -64,8 +64,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "places",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
+        sa.Column("name", sa.Text(collation="C"), nullable=True),
         sa.Column(
             "category",
             sa.Enum(
@@ -85,7 +85,7 @@ def upgrade() -> None:
         ),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
-        sa.Column("address_text", sa.Text(), nullable=True),
+        sa.Column("address_text", sa.Text(collation="C"), nullable=True),
         sa.Column("opening_date", sa.Date(), nullable=True),
         sa.Column(
             "opening_date_precision",
@@ -102,8 +102,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("opens_on", sa.Date(), nullable=True),
-        sa.Column("last_name", sa.Text(), nullable=True),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(collation="C"), nullable=True),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
         sa.Column("is_opening_pending", sa.Boolean(), nullable=False),
         sa.Column("opening_checked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -149,7 +149,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "sync_sets",
-        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("code_digest", sa.LargeBinary(), nullable=False),
         sa.Column("encrypted_code", sa.LargeBinary(), nullable=False),
         sa.Column(
@@ -158,7 +158,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("plan_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(collation="C"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_sets")),
         sa.UniqueConstraint("code_digest", name=op.f("uq_sync_sets_code_digest")),
@@ -168,7 +168,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "alert_settings",
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "mode",
             sa.Enum(
@@ -192,8 +192,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "applied_operations",
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
-        sa.Column("operation_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("operation_id", sa.Text(collation="C"), nullable=False),
         sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["sync_set_id"],
@@ -208,9 +208,9 @@ def upgrade() -> None:
     )
     op.create_table(
         "areas",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("name", sa.Text(collation="C"), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
         sa.Column("radius_m", sa.Integer(), nullable=False),
@@ -227,17 +227,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_areas_sync_set_id"), "areas", ["sync_set_id"], unique=False)
     op.create_table(
         "devices",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column("token_digest", sa.LargeBinary(), nullable=False),
-        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("push_token", sa.Text(collation="C"), nullable=True),
         sa.Column(
             "platform",
             sa.Enum("ios", "android", name="platform", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("label", sa.Text(), nullable=False),
-        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(collation="C"), nullable=False),
+        sa.Column("timezone", sa.Text(collation="C"), nullable=False),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["sync_set_id"],
@@ -258,8 +258,8 @@ def upgrade() -> None:
     op.create_index(op.f("ix_devices_sync_set_id"), "devices", ["sync_set_id"], unique=False)
     op.create_table(
         "entitlements",
-        sa.Column("subscription_id", sa.Text(), nullable=False),
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("subscription_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "plan",
             sa.Enum("free", "pro", "premium", name="plan", native_enum=False, length=32),
@@ -281,8 +281,8 @@ def upgrade() -> None:
     op.create_table(
         "place_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("place_id", sa.Text(), nullable=False),
-        sa.Column("former_name", sa.Text(), nullable=True),
+        sa.Column("place_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("former_name", sa.Text(collation="C"), nullable=True),
         sa.Column("detected_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -293,9 +293,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_place_events_place_id"), "place_events", ["place_id"], unique=False)
     op.create_table(
         "pushes",
-        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
@@ -309,8 +309,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(collation="C"), nullable=False),
+        sa.Column("body", sa.Text(collation="C"), nullable=False),
         sa.Column("event_id", sa.BigInteger(), nullable=True),
         sa.Column("is_silent", sa.Boolean(), nullable=False),
         sa.Column("place_count", sa.Integer(), nullable=False),
@@ -332,7 +332,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "retired_sync_codes",
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column("code_digest", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(
             ["sync_set_id"],
@@ -344,7 +344,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "alerts",
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column("event_id", sa.BigInteger(), nullable=False),
         sa.Column(
             "kind",
@@ -362,7 +362,7 @@ def upgrade() -> None:
         ),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("digest_date", sa.Date(), nullable=True),
-        sa.Column("push_id", sa.Text(), nullable=True),
+        sa.Column("push_id", sa.Text(collation="C"), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["event_id"], ["place_events.id"], name=op.f("fk_alerts_event_id"), ondelete="CASCADE"
@@ -378,7 +378,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("sync_set_id", "event_id", "kind", name=op.f("pk_alerts")),
     )
-    op.create_index(op.f("ix_alerts_created_at"), "alerts", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_alerts_due_at"),
         "alerts",
@@ -396,18 +395,37 @@ def upgrade() -> None:
     )
     op.create_table(
         "area_cells",
+        sa.Column("area_id", sa.Text(collation="C"), nullable=False),
         sa.Column("cell_id", sa.Integer(), nullable=False),
-        sa.Column("area_id", sa.Text(), nullable=False),
         sa.Column("watched_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.Column("categories", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["area_id"], ["areas.id"], name=op.f("fk_area_cells_area_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("cell_id", "area_id", name=op.f("pk_area_cells")),
+        sa.PrimaryKeyConstraint("area_id", "cell_id", name=op.f("pk_area_cells")),
     )
-    op.create_index(op.f("ix_area_cells_area_id"), "area_cells", ["area_id"], unique=False)
+    op.create_index(
+        op.f("ix_area_cells_cell_id"),
+        "area_cells",
+        ["cell_id"],
+        unique=False,
+        postgresql_include=[
+            "area_id",
+            "watched_since",
+            "sync_set_id",
+            "lat",
+            "lon",
+            "radius_m",
+            "categories",
+        ],
+    )
     op.create_table(
         "area_place_counts",
-        sa.Column("area_id", sa.Text(), nullable=False),
+        sa.Column("area_id", sa.Text(collation="C"), nullable=False),
         sa.Column("place_count", sa.Integer(), nullable=False),
         sa.Column("revision_sum", sa.BigInteger(), nullable=False),
         sa.Column("counted_on", sa.Date(), nullable=False),
@@ -418,8 +436,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "deliveries",
-        sa.Column("push_id", sa.Text(), nullable=False),
-        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("push_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("device_id", sa.Text(collation="C"), nullable=False),
         sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -434,9 +452,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_deliveries_due_at"), "deliveries", ["due_at"], unique=False)
     op.create_table(
         "openings",
-        sa.Column("area_id", sa.Text(), nullable=False),
+        sa.Column("area_id", sa.Text(collation="C"), nullable=False),
         sa.Column("event_id", sa.BigInteger(), nullable=False),
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -463,7 +481,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "place_flags",
-        sa.Column("sync_set_id", sa.Text(), nullable=False),
+        sa.Column("sync_set_id", sa.Text(collation="C"), nullable=False),
         sa.Column("event_id", sa.BigInteger(), nullable=False),
         sa.Column("hidden", sa.Boolean(), nullable=False),
         sa.Column("hidden_updated_at", sa.DateTime(timezone=True), nullable=True),
@@ -481,7 +499,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("report_note", sa.Text(), nullable=True),
+        sa.Column("report_note", sa.Text(collation="C"), nullable=True),
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["event_id"],
@@ -522,7 +540,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_deliveries_device_id"), table_name="deliveries")
     op.drop_table("deliveries")
     op.drop_table("area_place_counts")
-    op.drop_index(op.f("ix_area_cells_area_id"), table_name="area_cells")
+    op.drop_index(
+        op.f("ix_area_cells_cell_id"),
+        table_name="area_cells",
+        postgresql_include=[
+            "area_id",
+            "watched_since",
+            "sync_set_id",
+            "lat",
+            "lon",
+            "radius_m",
+            "categories",
+        ],
+    )
     op.drop_table("area_cells")
     op.drop_index(
         op.f("ix_alerts_push_id"),
@@ -535,7 +565,6 @@ def downgrade() -> None:
         table_name="alerts",
         postgresql_where=sa.text("due_at IS NOT NULL"),
     )
-    op.drop_index(op.f("ix_alerts_created_at"), table_name="alerts")
     op.drop_table("alerts")
     op.drop_table("retired_sync_codes")
     op.drop_index(op.f("ix_pushes_sync_set_id_sequence_number"), table_name="pushes")
