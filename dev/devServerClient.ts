@@ -100,6 +100,9 @@ export function createDevServerClient(apiUrl: string) {
       request('PATCH', '/preferences', preferences),
     addPlace: (place: PlaceOptions = {}) =>
       request<AddedPlace>('POST', '/places', place),
+    /** Adds `places` around the first area's centre, all detected by one poll. */
+    addPlaces: (places: PlaceOptions[]) =>
+      request('POST', '/places/batch', places),
     /** Merges `tags` into the place's; null removes a tag. */
     updatePlace: (id: string, tags: Record<string, string | null>) =>
       request('PATCH', `/places/${id}`, tags),

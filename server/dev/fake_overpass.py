@@ -155,10 +155,14 @@ class FakeOverpass:
 
     def select_elements(self, query: Query) -> list[RawElement]:
         oldest_time = min(region.newer_than for region in query.regions)
+        south = min(region.bounds.south for region in query.regions)
+        north = max(region.bounds.north for region in query.regions)
         selected = {
             place_id: element
             for place_id, element in self._elements.items()
-            if element.timestamp > oldest_time and is_selected(element, query)
+            if south <= element.lat <= north
+            and element.timestamp > oldest_time
+            and is_selected(element, query)
         }
         selected |= {
             place_id: self._elements[place_id]

@@ -93,6 +93,16 @@ async def add_place(body: schemas.PlaceRequest, environment: Environment) -> sch
     return place
 
 
+@router.post("/places/batch")
+async def add_places(body: list[schemas.PlaceRequest], environment: Environment) -> None:
+    """Add places around the first area's centre, all detected by one poll."""
+    async with environment.context.session_factory() as session:
+        origin = await sync_set_edits.get_area_center(session, area_name=None)
+    async with environment.apply_change():
+        for request in body:
+            map_edits.add_place(environment, request, origin)
+
+
 @router.patch("/places/{place_id:path}")
 async def update_place(
     place_id: str, body: dict[str, str | None], environment: Environment
