@@ -48,6 +48,21 @@ test('area editor: search', async ({app, page, server}) => {
   await app.capture('editor-search-unavailable');
 });
 
+test('area editor: search that needs a submit', async ({app, page}) => {
+  await app.open();
+  await page.route('**/geocode?*', route =>
+    route.fulfill({
+      headers: {'Access-Control-Allow-Origin': '*'},
+      json: {results: [], requiresSubmit: true},
+    }),
+  );
+  await page.getByRole('button', {name: 'Add your first area'}).click();
+
+  await getSearchBox(page).fill('Auguststraße');
+  await expect(page.getByText(/^Search for “/)).toBeVisible();
+  await app.capture('editor-search-submit');
+});
+
 test('area editor: location explained, denied', async ({app, page}) => {
   await app.open();
   await page.getByRole('button', {name: 'Add your first area'}).click();

@@ -26,10 +26,10 @@ export function SourceTagsSheet({place, isVisible, onClose}: Props) {
             <Text
               variant="detail"
               color="foregroundSecondary"
-              className="w-2/5">
+              className="w-[45%]">
               {key}
             </Text>
-            <Text variant="detailStrong" selectable className="flex-1">
+            <Text variant="detailStrong" selectable className="min-w-0 flex-1">
               {place.tags[key]}
             </Text>
           </View>

@@ -22,6 +22,8 @@ import {useAreaDraft} from './useAreaDraft';
 import {useDiscardGuard} from './useDiscardGuard';
 
 const MAP_HEIGHT_RATIO = 0.43;
+/** Keeps the pin below the search message that tells the user to drag it. */
+const MIN_MAP_HEIGHT = 284;
 /** The name field, its error and the Save bar. */
 const MIN_FORM_HEIGHT = 240;
 const HEADER_MARGIN = 10;
@@ -43,7 +45,10 @@ export function AreaEditor({area}: {area: Area | undefined}) {
   const headerHeight = useHeaderHeight();
   const windowHeight = useWindowDimensions().height;
   const [visibleHeight, setVisibleHeight] = useState(windowHeight);
-  const mapHeight = Math.round(windowHeight * MAP_HEIGHT_RATIO);
+  const mapHeight = Math.max(
+    Math.round(windowHeight * MAP_HEIGHT_RATIO),
+    MIN_MAP_HEIGHT,
+  );
   const coversMap =
     isNameFocused && visibleHeight - mapHeight < MIN_FORM_HEIGHT;
   const formTop = coversMap ? headerHeight + HEADER_MARGIN : mapHeight;
