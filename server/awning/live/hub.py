@@ -72,7 +72,12 @@ class LiveHub:
 
     def dispatch_notification(self, payload: str) -> None:
         notification = Notification.model_validate_json(payload)
-        for subscription in self._subscriptions.get(notification.sync_set_id, ()):
+        subscriptions = (
+            subscription
+            for sync_set_id in notification.sync_set_ids
+            for subscription in self._subscriptions.get(sync_set_id, ())
+        )
+        for subscription in subscriptions:
             if notification.device_id not in (None, subscription.device_id):
                 continue
             if notification.message is not None:

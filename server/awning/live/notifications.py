@@ -14,6 +14,8 @@ from awning.errors import ErrorCode
 from awning.live.schemas import ChangedMessage, Topic
 
 CHANNEL = "awning_live"
+# A payload must be shorter than 8,000 bytes.
+MAX_SETS_PER_NOTIFICATION = 250
 
 # A JSON parameter, because psycopg escapes the elements of an array one by one in Python.
 _NOTIFY_STATEMENT = text(
@@ -25,10 +27,10 @@ _NOTIFY_STATEMENT = text(
 class Notification(BaseModel):
     """Sends `message` to the matching sockets, or closes them with `close_reason`.
 
-    Without a `device_id`, every socket of the sync set matches.
+    Without a `device_id`, every socket of the sync sets matches.
     """
 
-    sync_set_id: str
+    sync_set_ids: list[str]
     device_id: str | None = None
     message: str | None = None
     close_reason: ErrorCode | None = None
@@ -46,7 +48,9 @@ async def notify_changed(
 ) -> None:
     """Tell the devices of `sync_set_ids` to refetch `topics`."""
     message = ChangedMessage(topics=sorted(topics)).model_dump_json()
-    await send_notifications(
-        session,
-        (Notification(sync_set_id=set_id, message=message) for set_id in set(sync_set_ids)),
+    ids = list(set(sync_set_ids))
+    notifications = (
+        Notification(sync_set_ids=ids[start : start + MAX_SETS_PER_NOTIFICATION], message=message)
+        for start in range(0, len(ids), MAX_SETS_PER_NOTIFICATION)
     )
+    await send_notifications(session, notifications)

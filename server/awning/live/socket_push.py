@@ -24,7 +24,7 @@ class SocketPushService:
         query = select(Device.id, Device.sync_set_id).where(Device.push_token == token)
         async with AsyncSession(self._engine) as session, session.begin():
             notifications = [
-                Notification(sync_set_id=sync_set_id, device_id=device_id, message=message)
+                Notification(sync_set_ids=[sync_set_id], device_id=device_id, message=message)
                 for device_id, sync_set_id in await session.execute(query)
             ]
             if not notifications:

@@ -180,7 +180,9 @@ async def delete_devices(
 ) -> None:
     """Delete `devices` with their push tokens, and close their sockets."""
     notifications = [
-        Notification(sync_set_id=device.sync_set_id, device_id=device.id, close_reason=close_reason)
+        Notification(
+            sync_set_ids=[device.sync_set_id], device_id=device.id, close_reason=close_reason
+        )
         for device in devices
     ]
     await send_notifications(session, notifications)

@@ -151,3 +151,15 @@ async def test_second_client_message_closes_the_socket(server_client, member):
         await websocket.send("{}")
 
         assert await receive_close_frame(websocket) == (1008, "invalid_request")
+
+
+async def test_change_of_more_sets_than_fit_one_payload_reaches_each(
+    server_client, session, member
+):
+    sync_set_ids = [member.sync_set_id, *(f"{index:021}" for index in range(1000))]
+
+    async with open_socket(server_client, member) as websocket:
+        await notify_changed(session, sync_set_ids, [Topic.STATE])
+        await session.commit()
+
+        assert await receive_message(websocket) == STATE_CHANGED
