@@ -19,7 +19,7 @@ const services = {
   ...nativeServices,
   http: createHttpClient(apiUrl),
   live,
-  push: createSocketPush(live, nativeServices.storage),
+  push: createSocketPush(live, nativeServices.secureStorage),
   billing: unavailableBilling,
 };
 

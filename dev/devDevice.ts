@@ -42,7 +42,7 @@ export async function startDevDevice({
   platformServices,
   restart,
 }: DevDeviceOptions): Promise<DevDevice> {
-  const {appState, location, network, notifications, storage} =
+  const {appState, location, network, notifications, secureStorage} =
     platformServices;
   const server = createDevServerClient(apiUrl);
   const live = createConditionalLive(apiUrl, conditions);
@@ -50,7 +50,7 @@ export async function startDevDevice({
     ...platformServices,
     http: createConditionalHttp(apiUrl, conditions),
     live,
-    push: new FakePush(createSocketPush(live, storage)),
+    push: new FakePush(createSocketPush(live, secureStorage)),
     billing: new FakeBilling(
       conditions,
       async () => (await server.getStatus()).now,

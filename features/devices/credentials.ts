@@ -6,6 +6,7 @@ import {ApiError} from '../../src/api/errors';
 import type {LiveCredentials} from '../../src/api/generated';
 import {zMembership} from '../../src/api/generated/zod.gen';
 import {credentialsChanged} from '../sync/sessionSlice';
+import {requeueRestoredData} from './backup';
 
 export const CREDENTIALS_KEY = 'awning.credentials';
 const DEVICE_TOKEN_LENGTH = 43;
@@ -65,6 +66,7 @@ export const loadCredentials =
       .getItem(CREDENTIALS_KEY)
       .catch(throwKeychainError);
     if (text === null) {
+      await dispatch(requeueRestoredData());
       return dispatch(resetCredentials());
     }
     const credentials = zCredentials.parse(JSON.parse(text));

@@ -46,7 +46,9 @@ export const savedPlacesSlice = createSlice({
           }
         });
       })
-      .addCase(membershipEnded, () => []),
+      .addCase(membershipEnded, (saved, {payload: reason}) =>
+        reason === 'credentials_missing' ? saved : [],
+      ),
   selectors: {
     selectSavedPlaces: saved => saved,
     selectIsPlaceSaved: (saved, placeId: string) =>

@@ -1,8 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import {zErrorCode} from '../../src/api/generated/zod.gen';
-import {membershipEnded} from '../sync/actions';
+import {membershipEnded, zMembershipEndReason} from '../sync/actions';
 
 /** A push is repeated only within minutes of a worker crash, so a short history suffices. */
 const MAX_SEEN_PUSH_COUNT = 200;
@@ -10,9 +9,7 @@ const MAX_SEEN_PUSH_COUNT = 200;
 export const zLocalState = z.object({
   isOnboarded: z.boolean(),
   /** Why the data was cleared, until the user has read the notice. */
-  membershipEndReason: zErrorCode
-    .extract(['device_removed', 'sync_set_deleted'])
-    .nullable(),
+  membershipEndReason: zMembershipEndReason.nullable(),
   seenPushIds: z.array(z.string()),
   /** The quiet-hours window whose notification was last posted. */
   notifiedQuietWindowId: z.string().nullable(),

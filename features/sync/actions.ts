@@ -1,11 +1,16 @@
 import {createAction} from '@reduxjs/toolkit';
+import * as z from 'zod';
 
-import type {ErrorCode, Rejection, SyncState} from '../../src/api/generated';
+import type {Rejection, SyncState} from '../../src/api/generated';
 
-export type MembershipEndReason = Extract<
-  ErrorCode,
-  'device_removed' | 'sync_set_deleted'
->;
+export const zMembershipEndReason = z.enum([
+  'device_removed',
+  'sync_set_deleted',
+  // Storage came from a backup, which excludes the keychain.
+  'credentials_missing',
+]);
+
+export type MembershipEndReason = z.infer<typeof zMembershipEndReason>;
 
 /** The server processed `operationIds`, and all but the `rejections` took effect. */
 export const batchSynced = createAction<{
@@ -19,7 +24,7 @@ export const batchSynced = createAction<{
 /** The device joined another sync set, so the previous set's data is void. */
 export const syncSetJoined = createAction('sync/syncSetJoined');
 
-/** All user data is cleared. The payload is null if the user asked for it on this device. */
+/** The sync set's data is cleared. The payload is null if the user asked for it on this device. */
 export const membershipEnded = createAction<MembershipEndReason | null>(
   'sync/membershipEnded',
 );

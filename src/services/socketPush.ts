@@ -4,7 +4,10 @@ import type {KeyValueStorage, LiveConnection, PushService} from './types';
 
 const TOKEN_KEY = 'awning.socketPushToken';
 
-/** The `PushService` of a build without a push vendor. It reaches a running app only. */
+/**
+ * The `PushService` of a build without a push vendor. It reaches a running app only.
+ * `storage` must be excluded from backups, or two phones would share one token.
+ */
 export function createSocketPush(
   live: LiveConnection,
   storage: KeyValueStorage,
