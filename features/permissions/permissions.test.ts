@@ -10,11 +10,7 @@ import {persistState} from '../../redux/persistence';
 import {selectFeedEntries} from '../openings/entries';
 import {placeSaved} from '../openings/savedPlacesSlice';
 import {refreshAll} from '../sync/synchronize';
-import {
-  enablePermission,
-  refreshPosition,
-  requestPermission,
-} from './permissions';
+import {enablePermission, refreshPosition} from './permissions';
 import {selectPosition} from './permissionsSlice';
 
 jest.useFakeTimers();
@@ -32,7 +28,7 @@ test('start-up neither prompts nor reads the position without permission', async
 test('granting location reads the position', async () => {
   const {store} = createSyncingStore();
 
-  await store.dispatch(requestPermission('location'));
+  await store.dispatch(enablePermission('location'));
   await advanceTime();
 
   expect(selectPosition(store.getState())).toEqual(USER_POSITION);
@@ -65,7 +61,8 @@ test('a failed position fix gives no position', async () => {
 test.each([
   ['undetermined', 'blocked', 0],
   ['denied', 'granted', 0],
-  ['denied', 'blocked', 1],
+  ['denied', 'blocked', 0],
+  ['blocked', 'granted', 0],
   ['blocked', 'blocked', 1],
 ] as const)(
   'enabling from %s with the answer %s opens the settings %d times',

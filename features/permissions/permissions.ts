@@ -31,25 +31,21 @@ const recordPermission =
     }
   };
 
-/** Shows the system prompt, unless the permission is granted or blocked. */
-export const requestPermission =
+/**
+ * Prompts where the system allows it, and opens the system settings for a permission that was
+ * already blocked. A refusal of the prompt never opens them.
+ */
+export const enablePermission =
   (name: PermissionName): AppThunk<Promise<PermissionStatus>> =>
-  async (dispatch, _getState, {services}) => {
+  async (dispatch, getState, {services}) => {
+    const wasBlocked = selectPermission(getState(), name) === 'blocked';
+    // Android reveals only in response to a request that it would prompt again.
     const status = await services[name].requestPermission();
     dispatch(recordPermission(name, status));
-    return status;
-  };
-
-/** Prompts where the system still allows it, and otherwise opens the system settings. */
-export const enablePermission =
-  (name: PermissionName): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {services}) => {
-    const previous = selectPermission(getState(), name);
-    // Android reveals "don't ask again" only in response to a request.
-    const status = await dispatch(requestPermission(name));
-    if (status === 'blocked' && previous !== 'undetermined') {
+    if (wasBlocked && status === 'blocked') {
       await services.links.openSettings();
     }
+    return status;
   };
 
 /** Reads the permissions now and on each return from the system settings or another app. */

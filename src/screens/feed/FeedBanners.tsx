@@ -4,8 +4,6 @@ import type {ComponentProps} from 'react';
 import {useQuietWindow} from '../../../features/alerts/useQuietWindow';
 import type {Area} from '../../../features/areas/areas';
 import type {Feed} from '../../../features/openings/useFeed';
-import {enablePermission} from '../../../features/permissions/permissions';
-import {selectPermission} from '../../../features/permissions/permissionsSlice';
 import {
   dataLossAcknowledged,
   selectHasLostData,
@@ -13,6 +11,7 @@ import {
 } from '../../../features/sync/sessionSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {Banner} from '../../components/Banner';
+import {usePermission} from '../../hooks/usePermission';
 import {useServices} from '../../services/ServicesContext';
 import {formatDateTime, formatLocalTime} from '../../utils/dates';
 
@@ -60,10 +59,7 @@ function FreshnessBanner({feed, areas, now}: Props) {
 }
 
 function NotificationsBanner({hasAreas}: {hasAreas: boolean}) {
-  const dispatch = useAppDispatch();
-  const status = useAppSelector(state =>
-    selectPermission(state, 'notifications'),
-  );
+  const {status, action} = usePermission('notifications');
   // Someone who skipped the request is asked again once there is an area to hear about.
   const isVisible =
     status === 'denied' ||
@@ -74,10 +70,7 @@ function NotificationsBanner({hasAreas}: {hasAreas: boolean}) {
       icon="bell-off-outline"
       color="accentForeground"
       message="Notifications are off."
-      action={{
-        label: status === 'blocked' ? 'Open settings' : 'Turn on',
-        onPress: () => dispatch(enablePermission('notifications')),
-      }}
+      action={action}
     />
   ) : null;
 }

@@ -1,31 +1,23 @@
 import {useSendTestPushMutation} from '../../../features/alerts/pushesApi';
-import {enablePermission} from '../../../features/permissions/permissions';
-import {selectPermission} from '../../../features/permissions/permissionsSlice';
-import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {describeError} from '../../api/errors';
 import {ListGroup, ListRow} from '../../components/ListRow';
 import {SectionLabel} from '../../components/SectionLabel';
 import {Spinner} from '../../components/Spinner';
 import {useToast} from '../../components/Toast';
+import {usePermission} from '../../hooks/usePermission';
 import {useServices} from '../../services/ServicesContext';
 
 function TestNotificationRow() {
-  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const permission = useAppSelector(state =>
-    selectPermission(state, 'notifications'),
-  );
+  const {status, action} = usePermission('notifications');
   const [sendTestPush, {isLoading}] = useSendTestPushMutation();
 
   async function sendTestNotification() {
-    if (permission !== 'granted') {
+    if (status !== 'granted') {
       showToast({
         message: 'Turn on notifications first.',
         isError: true,
-        action: {
-          label: 'Turn on',
-          onPress: () => dispatch(enablePermission('notifications')),
-        },
+        action,
       });
       return;
     }
@@ -49,11 +41,9 @@ function TestNotificationRow() {
 }
 
 function LocationRow() {
-  const dispatch = useAppDispatch();
   const {links} = useServices();
-  const isGranted = useAppSelector(
-    state => selectPermission(state, 'location') === 'granted',
-  );
+  const {status, action} = usePermission('location');
+  const isGranted = status === 'granted';
   return (
     <ListRow
       icon="navigation-variant-outline"
@@ -61,11 +51,7 @@ function LocationRow() {
       subtitle="Your location stays here"
       value={isGranted ? 'On' : 'Off'}
       // Only the system settings can take a permission back.
-      onPress={() =>
-        isGranted
-          ? links.openSettings()
-          : dispatch(enablePermission('location'))
-      }
+      onPress={isGranted ? links.openSettings : action.onPress}
     />
   );
 }

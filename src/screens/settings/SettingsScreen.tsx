@@ -1,15 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {selectHiddenPlaces} from '../../../features/openings/placeFlags';
-import {enablePermission} from '../../../features/permissions/permissions';
-import {selectPermission} from '../../../features/permissions/permissionsSlice';
-import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {useAppSelector} from '../../../redux/hooks';
 import {Banner} from '../../components/Banner';
 import {TabHeader} from '../../components/Header';
 import {ListGroup, ListRow} from '../../components/ListRow';
 import {Screen, ScreenScrollView} from '../../components/Screen';
 import {SectionLabel} from '../../components/SectionLabel';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
+import {usePermission} from '../../hooks/usePermission';
 import {AlertsSection} from './AlertsSection';
 import {PermissionsSection} from './PermissionsSection';
 import {PlanSection} from './PlanSection';
@@ -18,21 +17,15 @@ import {RejectedWrites} from './WriteBanners';
 const MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 function NotificationsOffBanner() {
-  const dispatch = useAppDispatch();
-  const permission = useAppSelector(state =>
-    selectPermission(state, 'notifications'),
-  );
-  if (permission === null || permission === 'granted') {
+  const {status, action} = usePermission('notifications');
+  if (status === null || status === 'granted') {
     return null;
   }
   return (
     <Banner
       icon="bell-off-outline"
       message="Notifications are off, so alerts can't reach this device."
-      action={{
-        label: 'Turn on',
-        onPress: () => dispatch(enablePermission('notifications')),
-      }}
+      action={action}
     />
   );
 }

@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 import {createPermissionService} from './permissions';
 import {storage} from './storage';
 
@@ -15,10 +17,25 @@ test('a permission that was never requested is undetermined', async () => {
   expect(await createService('denied').getPermission()).toBe('undetermined');
 });
 
-test('a refused permission is still denied after a restart', async () => {
-  await createService('denied').requestPermission();
+test.each([
+  ['denied', 'denied'],
+  ['blocked', 'blocked'],
+  ['granted', 'denied'],
+])(
+  'after the result %s and a restart, a failed check is %s on Android and undetermined on iOS',
+  async (result, expected) => {
+    await createService('denied', result).requestPermission();
 
-  expect(await createService('denied').getPermission()).toBe('denied');
+    expect(await createService('denied').getPermission()).toBe(
+      Platform.select({android: expected, ios: 'undetermined'}),
+    );
+  },
+);
+
+test('the result of a request is returned when storage is full', async () => {
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
+
+  expect(await createService('granted').requestPermission()).toBe('granted');
 });
 
 test('a request after "don\'t ask again" is blocked', async () => {

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import type {PermissionStatus as SystemStatus} from 'react-native-permissions';
 
 import type {PermissionService, PermissionStatus} from '../types';
@@ -18,24 +19,37 @@ interface SystemPermission {
 }
 
 /**
- * The system reports `denied` both before the first request and after a refusal, so a stored
- * flag tells the two apart. Android reveals "don't ask again" only in the result of a request.
+ * A check reports `denied` for a permission that was never requested. On Android it also does
+ * after a refusal and after "don't ask again", so the result of the last request is stored.
  */
 export function createPermissionService({
   name,
   check,
   request,
 }: SystemPermission): PermissionService {
-  const requestedKey = `awning.permissionRequested.${name}`;
+  const resultKey = `awning.permissionResult.${name}`;
+  // The end of a prompt starts a check, which can read storage before the result is written.
+  let sessionResult: PermissionStatus | undefined;
+
   return {
     async getPermission() {
       const status = STATUSES[await check()];
-      const wasRequested = (await storage.getItem(requestedKey)) !== null;
-      return status === 'denied' && !wasRequested ? 'undetermined' : status;
+      if (status !== 'denied') {
+        return status;
+      }
+      const storedResult = await storage.getItem(resultKey);
+      const lastResult = sessionResult ?? storedResult;
+      if (Platform.OS === 'ios' || lastResult === null) {
+        return 'undetermined';
+      }
+      return lastResult === 'blocked' ? 'blocked' : 'denied';
     },
     async requestPermission() {
-      await storage.setItem(requestedKey, 'true');
-      return STATUSES[await request()];
+      const result = STATUSES[await request()];
+      sessionResult = result;
+      // A full disk must not lose the user's answer for this session.
+      await storage.setItem(resultKey, result).catch(() => {});
+      return result;
     },
   };
 }

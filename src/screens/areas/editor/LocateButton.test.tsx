@@ -57,6 +57,15 @@ test('a blocked permission leads to the system settings', async () => {
   expect(services.links.openSettings).toHaveBeenCalledTimes(1);
 });
 
+test('a blocked permission that the system prompts for again reports the position', async () => {
+  const {onLocate} = await renderButton('blocked', 'granted');
+
+  await pressButton('Use my location');
+  await pressButton('Open settings');
+
+  expect(onLocate).toHaveBeenCalledWith(POSITION);
+});
+
 test('a missing position fix is reported', async () => {
   const {services} = await renderButton('granted');
   services.location.getPosition.mockRejectedValue(new Error('Timed out'));

@@ -45,9 +45,9 @@ export function LocateButton({onLocate}: Props) {
 
   const enableLocation = async () => {
     setIsExplaining(false);
-    await dispatch(enablePermission('location'));
-    // A blocked permission opens the system settings, so there is no answer yet.
-    if (!isBlocked) {
+    const status = await dispatch(enablePermission('location'));
+    const hasOpenedSettings = isBlocked && status === 'blocked';
+    if (!hasOpenedSettings) {
       await locateUser();
     }
   };
