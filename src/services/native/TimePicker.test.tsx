@@ -32,13 +32,17 @@ function renderPicker() {
 test('starts at the given time', () => {
   renderPicker();
 
-  expect(getPickerProps().value.toTimeString()).toMatch(/^22:30/);
+  const {value, timeZoneName} = getPickerProps();
+  expect(value.toLocaleTimeString('en-GB', {timeZone: timeZoneName})).toBe(
+    '22:30:00',
+  );
+  expect(timeZoneName).toBe('UTC');
 });
 
 test('confirms the chosen time as HH:mm', () => {
   const {onConfirm} = renderPicker();
 
-  user.confirm(new Date(2001, 0, 1, 7, 5));
+  user.confirm(new Date('2001-01-01T07:05:00Z'));
 
   expect(onConfirm).toHaveBeenCalledWith('07:05');
 });

@@ -1,5 +1,4 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import {format, parse} from 'date-fns';
 import {useState} from 'react';
 import {Platform} from 'react-native';
 
@@ -7,12 +6,15 @@ import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import type {TimePickerProps} from '../types';
 
-const TIME_FORMAT = 'HH:mm';
-/** A day without a daylight-saving change, on which every time exists. */
-const REFERENCE_DATE = new Date(2001, 0, 1);
+/** In a local zone, Hermes and the native picker can disagree on the offset of a past date. */
+const TIME_ZONE = 'UTC';
 
 function parseTime(value: string): Date {
-  return parse(value, TIME_FORMAT, REFERENCE_DATE);
+  return new Date(`2001-01-01T${value}:00Z`);
+}
+
+function serializeTime(time: Date): string {
+  return time.toISOString().slice(11, 16);
 }
 
 /** Android's picker is a dialog with its own buttons. */
@@ -20,12 +22,13 @@ function TimeDialog({value, is24Hour, onConfirm, onCancel}: TimePickerProps) {
   // The library opens the dialog again, at `value`, whenever a handler changes identity.
   const [handlers] = useState(() => ({
     onValueChange: (_event: unknown, time: Date) =>
-      onConfirm(format(time, TIME_FORMAT)),
+      onConfirm(serializeTime(time)),
     onDismiss: onCancel,
   }));
   return (
     <DateTimePicker
       mode="time"
+      timeZoneName={TIME_ZONE}
       value={parseTime(value)}
       is24Hour={is24Hour}
       {...handlers}
@@ -42,13 +45,11 @@ function TimeSheet({label, value, onConfirm, onCancel}: TimePickerProps) {
       title={label}
       onClose={onCancel}
       footer={
-        <Button
-          label="Done"
-          onPress={() => onConfirm(format(time, TIME_FORMAT))}
-        />
+        <Button label="Done" onPress={() => onConfirm(serializeTime(time))} />
       }>
       <DateTimePicker
         mode="time"
+        timeZoneName={TIME_ZONE}
         display="spinner"
         accessibilityLabel={label}
         value={time}
