@@ -1,5 +1,6 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -33,6 +34,14 @@ export function Sheet({
   footer,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
+
+  // `KeyboardAvoidingView` does not avoid a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   if (!isVisible) {
     return null;
   }

@@ -12,5 +12,6 @@ export function Spinner({
   color = 'foregroundSecondary',
 }: Props) {
   const colors = useColors();
-  return <ActivityIndicator aria-label={label} color={colors[color]} />;
+  // The native indicator ignores `aria-*` props.
+  return <ActivityIndicator accessibilityLabel={label} color={colors[color]} />;
 }

@@ -8,6 +8,7 @@ import {
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {FLOATING_SHADOW} from '../theme/shadows';
 import {FadeIn} from './FadeIn';
 import {Icon} from './Icon';
 import {InlineAction, type Action} from './InlineAction';
@@ -79,7 +80,7 @@ function ToastContent({
     <View
       role="alert"
       className="min-h-[52px] flex-row items-center rounded-2xl border border-foreground-secondary/40 bg-surface-raised px-3.5"
-      style={styles.shadow}>
+      style={FLOATING_SHADOW}>
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}
         color={isError ? 'danger' : 'success'}
@@ -103,5 +104,4 @@ function ToastContent({
 
 const styles = StyleSheet.create({
   position: {position: 'absolute', left: 20, right: 20},
-  shadow: {boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)'},
 });

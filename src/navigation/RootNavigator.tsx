@@ -29,7 +29,12 @@ export function RootNavigator() {
           <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
           <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
           <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
-          <Stack.Screen name="AreaEditor" component={AreaEditorScreen} />
+          <Stack.Screen
+            name="AreaEditor"
+            component={AreaEditorScreen}
+            // From iOS 26 a rightward drag anywhere goes back, also on the map or the slider.
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Stack.Screen name="AreaOverview" component={AreaOverviewScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
           <Stack.Screen name="Devices" component={DevicesScreen} />

@@ -131,7 +131,7 @@ export function DraggablePin({
         </GestureDetector>
       </Animated.View>
       <View className="pointer-events-none absolute bottom-3 left-5 rounded-lg bg-surface px-2.5 py-1">
-        <Text variant="detail" className="tabular-nums">
+        <Text variant="detail" style={styles.coordinates}>
           {coordinates}
         </Text>
       </View>
@@ -140,6 +140,7 @@ export function DraggablePin({
 }
 
 const styles = StyleSheet.create({
+  coordinates: {fontVariant: ['tabular-nums']},
   layer: {
     position: 'absolute',
     inset: 0,

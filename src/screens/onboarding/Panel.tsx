@@ -40,7 +40,11 @@ export function Panel({
       <View className="grow items-center justify-center py-3">
         {renderIllustration(illustrationSize)}
       </View>
-      <View aria-live="polite" className="min-h-[180px] gap-2.5 pb-2">
+      {/* The native scroll view ignores `aria-hidden`. */}
+      <View
+        aria-hidden={!isActive}
+        aria-live="polite"
+        className="min-h-[180px] gap-2.5 pb-2">
         <Text role="heading" variant="title">
           {title}
         </Text>

@@ -38,6 +38,8 @@ export function RadiusField({radiusM, isDisabled, onChange}: Props) {
         aria-valuemax={MAX_RADIUS_M}
         aria-valuenow={radiusM}
         aria-valuetext={formatRadius(radiusM)}
+        // The native slider ignores `aria-*` props.
+        accessibilityLabel="Radius"
         accessibilityValue={{text: formatRadius(radiusM)}}
         disabled={isDisabled}
         minimumValue={MIN_RADIUS_M}

@@ -12,6 +12,7 @@ import {formatCoordinates} from '../../../components/map/coordinates';
 import type {Coordinates} from '../../../components/map/types';
 import {Spinner} from '../../../components/Spinner';
 import {Text} from '../../../components/Text';
+import {FLOATING_SHADOW} from '../../../theme/shadows';
 import {Attribution} from '../Attribution';
 
 const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 px-3.5';
@@ -146,7 +147,9 @@ export function SearchSuggestions(props: Props) {
     return null;
   }
   return (
-    <Card className="mb-3 mt-2 max-h-[380px] shrink overflow-hidden shadow-lg">
+    <Card
+      className="mb-3 mt-2 max-h-[380px] shrink overflow-hidden"
+      style={FLOATING_SHADOW}>
       <Suggestions {...props} />
     </Card>
   );

@@ -78,6 +78,8 @@ export function AreaOverview({area}: {area: Area}) {
             isLast={index === places.items.length - 1}
           />
         )}
+        // Android would detach the header on scrolling, which reloads its map.
+        removeClippedSubviews={false}
         onLayout={scrollToFocusedSearch}
         onEndReached={places.loadMore}
         keyboardShouldPersistTaps="handled"
