@@ -44,15 +44,15 @@ export function createConditionalLive(
           handleClose('');
         }
       });
-      function close() {
+      function closeConnection() {
         unsubscribe();
         closeSocket();
       }
       function handleClose(reason: string) {
-        close();
+        closeConnection();
         onClose(reason);
       }
-      return close;
+      return closeConnection;
     },
   };
 }
@@ -64,14 +64,15 @@ export function applyOfflineCondition(
   return {
     onChange(handler) {
       let isConnected = true;
-      const report = () => handler(isConnected && !conditions.get().isOffline);
+      const reportStatus = () =>
+        handler(isConnected && !conditions.get().isOffline);
       const unsubscribeNetwork = network.onChange(value => {
         isConnected = value;
-        report();
+        reportStatus();
       });
       const unsubscribeConditions = conditions.subscribe(changes => {
         if ('isOffline' in changes) {
-          report();
+          reportStatus();
         }
       });
       return () => {

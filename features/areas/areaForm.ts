@@ -3,10 +3,9 @@ import * as z from 'zod';
 import type {AreaFields} from '../../src/api/generated';
 import {zAreaFields} from '../../src/api/generated/zod.gen';
 
-const {name, lat, radiusM} = zAreaFields.shape;
+const {name, radiusM} = zAreaFields.shape;
 
 export const MAX_NAME_LENGTH = name.maxLength!;
-export const MAX_LATITUDE = lat.maxValue!;
 export const MIN_RADIUS_M = radiusM.minValue!;
 export const MAX_RADIUS_M = radiusM.maxValue!;
 /** The generator drops the API's `multipleOf`. */

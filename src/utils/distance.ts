@@ -2,7 +2,7 @@ import type {Coordinates} from '../components/map/types';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 
-const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** Returns the haversine distance in metres. */
 export function getDistanceM(from: Coordinates, to: Coordinates): number {

@@ -1,8 +1,10 @@
+import {zAreaFields} from '../../api/generated/zod.gen';
+import {toRadians} from '../../utils/distance';
 import type {Coordinates, MapCircle, MapInsets, MapProps} from './types';
 
 const EQUATOR_LENGTH_M = 40_030_174;
 const TILE_SIZE = 256;
-const MAX_LATITUDE = 85;
+const MAX_LATITUDE = zAreaFields.shape.lat.maxValue!;
 const FRAME_MARGIN = 16;
 const MIN_FRAME_RADIUS = 24;
 const MARKER_FRAME_RADIUS_M = 300;
@@ -29,7 +31,6 @@ export interface Viewport {
   zoom: number;
 }
 
-const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 const toMercatorY = (lat: number) => Math.asinh(Math.tan(toRadians(lat)));
 const getWorldWidth = (zoom: number) => TILE_SIZE * 2 ** zoom;
 const getParallelLengthM = (lat: number) =>

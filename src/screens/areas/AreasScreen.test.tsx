@@ -157,7 +157,7 @@ describe('a rejected edit', () => {
   test('Try again queues it again', async () => {
     const {store} = await renderRejected();
 
-    pressButton('Try again to save Flat');
+    pressButton('Retry saving Flat');
 
     expect(store.getState().queue).toEqual([
       {operation: expect.objectContaining(RENAME)},

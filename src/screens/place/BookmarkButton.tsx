@@ -15,11 +15,11 @@ export function BookmarkButton({entry}: {entry: PlaceEntry}) {
     selectIsPlaceSaved(state, entry.place.id),
   );
 
-  const save = () => {
+  const savePlace = () => {
     dispatch(placeSaved(entry));
     showToast({message: 'Saved. Find it under Saved in your feed.'});
   };
-  const unsave = () => {
+  const unsavePlace = () => {
     dispatch(placeUnsaved(entry.place.id));
     showToast({
       message: 'Removed from Saved',
@@ -32,7 +32,7 @@ export function BookmarkButton({entry}: {entry: PlaceEntry}) {
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
       color={isSaved ? 'accentForeground' : 'foreground'}
       label={isSaved ? 'Remove from Saved' : 'Save place'}
-      onPress={isSaved ? unsave : save}
+      onPress={isSaved ? unsavePlace : savePlace}
     />
   );
 }

@@ -1,14 +1,12 @@
-import {View} from 'react-native';
-
 import {selectAlertSettings} from '../../../features/settings/preferences';
-import {writeDiscarded, writeRetried} from '../../../features/sync/queueSlice';
+import {writeRetried} from '../../../features/sync/queueSlice';
 import {selectRejectedPlaceWrites} from '../../../features/sync/writes';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {getPlaceName} from '../../utils/places';
+import {RejectedWriteActions} from './RejectedWriteActions';
 
 const PLACE_WRITE_VERBS = {hide: 'hide', unhide: 'restore', report: 'report'};
 
@@ -19,29 +17,15 @@ interface RejectedWriteProps {
 }
 
 function RejectedWrite({title, message, target}: RejectedWriteProps) {
-  const dispatch = useAppDispatch();
   return (
-    <Card role="alert" className="mt-2 px-3.5 pb-3.5 pt-1">
+    <Card role="alert" className="mt-2 gap-1 px-3.5 pb-3.5 pt-1">
       <ListRow
         icon="sync-alert"
         iconColor="danger"
         title={title}
         subtitle={message ?? undefined}
       />
-      <View className="mt-1 flex-row flex-wrap gap-2.5">
-        <Button
-          label="Retry"
-          variant="secondary"
-          className="min-w-[45%] grow"
-          onPress={() => dispatch(writeRetried(target))}
-        />
-        <Button
-          label="Discard"
-          variant="secondary"
-          className="min-w-[45%] grow"
-          onPress={() => dispatch(writeDiscarded(target))}
-        />
-      </View>
+      <RejectedWriteActions target={target} />
     </Card>
   );
 }

@@ -30,7 +30,7 @@ interface Props {
 
 export function AreaForm({
   ref,
-  draft: {values, errors, update},
+  draft: {values, errors, updateValues},
   isReadOnly,
   isNameFocused,
   onNameFocusChange,
@@ -61,7 +61,7 @@ export function AreaForm({
       <RadiusField
         radiusM={values.radiusM}
         isDisabled={isReadOnly}
-        onChange={radiusM => update({radiusM})}
+        onChange={radiusM => updateValues({radiusM})}
       />
       <View
         onLayout={({nativeEvent}) => {
@@ -75,7 +75,7 @@ export function AreaForm({
           counter={`${getNameLength(values.name)}/${MAX_NAME_LENGTH}`}
           readOnly={isReadOnly}
           enterKeyHint="done"
-          onChangeText={name => update({name})}
+          onChangeText={name => updateValues({name})}
           onFocus={() => onNameFocusChange(true)}
           onBlur={() => onNameFocusChange(false)}
         />
@@ -84,7 +84,7 @@ export function AreaForm({
         selected={values.categories}
         error={errors.categories}
         isDisabled={isReadOnly}
-        onChange={categories => update({categories})}
+        onChange={categories => updateValues({categories})}
       />
       {children}
     </ScrollView>

@@ -40,23 +40,23 @@ export function useAreaDraft(area: Area | undefined) {
   const {fields, errors} = validateAreaForm(values);
   const visibleErrors: AreaFormErrors = hasSubmitted ? errors : {};
 
-  const update = (next: Changes) =>
+  const updateValues = (next: Changes) =>
     setChanges(previous => ({...previous, ...next}));
   const moveCenter = (center: Coordinates) =>
-    update({lat: center.lat, lon: center.lon});
+    updateValues({lat: center.lat, lon: center.lon});
 
   return {
     values,
     circle: lat === undefined || lon === undefined ? null : {lat, lon, radiusM},
     errors: visibleErrors,
     isDirty: serializeValues(values) !== serializeValues(original),
-    update,
+    updateValues,
     moveCenter,
     /** Moves the pin, and names the area unless the user has named it. */
     applySearchResult(result: GeocodeResult) {
       moveCenter(result);
       if (name.trim() === '' || name === suggestedName) {
-        update({name: result.shortLabel});
+        updateValues({name: result.shortLabel});
         setSuggestedName(result.shortLabel);
       }
     },

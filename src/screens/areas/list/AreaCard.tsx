@@ -1,20 +1,17 @@
 import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import type {Area} from '../../../../features/areas/areas';
-import {
-  writeDiscarded,
-  writeRetried,
-} from '../../../../features/sync/queueSlice';
+import {writeRetried} from '../../../../features/sync/queueSlice';
 import {syncState} from '../../../../features/sync/synchronize';
 import {useAppDispatch} from '../../../../redux/hooks';
 import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Divider} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/Toast';
 import {CATEGORIES, CATEGORY_DETAILS} from '../../../theme/categories';
+import {RejectedWriteActions} from '../../settings/RejectedWriteActions';
 import {describeAreaScope, describeAreaStatus} from '../areaText';
 import {AreaThumbnail} from './AreaThumbnail';
 
@@ -44,28 +41,12 @@ function AreaBadge({area}: {area: Area}) {
 }
 
 function RejectedWrite({area: {name, write}}: {area: Area}) {
-  const dispatch = useAppDispatch();
   return (
     <View className="gap-2.5 px-3.5 pb-3.5">
       <Text role="alert" variant="detail">
         {write.message}
       </Text>
-      <View className="flex-row gap-2.5">
-        <Button
-          label="Try again"
-          accessibilityLabel={`Try again to save ${name}`}
-          variant="secondary"
-          className="flex-1"
-          onPress={() => dispatch(writeRetried(write.target))}
-        />
-        <Button
-          label="Discard"
-          accessibilityLabel={`Discard the change to ${name}`}
-          variant="secondary"
-          className="flex-1"
-          onPress={() => dispatch(writeDiscarded(write.target))}
-        />
-      </View>
+      <RejectedWriteActions target={write.target} name={name} />
     </View>
   );
 }
