@@ -85,6 +85,12 @@ async def test_production_api_has_no_dev_or_metrics_route(deployment):
     assert 'route="GET /health/live"' in metrics.text
 
 
+async def test_production_api_forbids_caching(deployment):
+    response = await deployment.client.get("/feed")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_production_api_refuses_a_fake_receipt(deployment):
     member = await register_member(deployment.client)
     expires_at = datetime(2200, 1, 1, tzinfo=UTC)
