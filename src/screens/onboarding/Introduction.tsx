@@ -15,6 +15,7 @@ import {AlertsIllustration} from './AlertsIllustration';
 import {Panel} from './Panel';
 import {ProgressHeader} from './ProgressHeader';
 import {SyncIllustration} from './SyncIllustration';
+import {useBackAction} from './useBackAction';
 
 const PANELS = [
   {
@@ -45,18 +46,20 @@ export function Introduction({onComplete}: {onComplete(): void}) {
   const pagerRef = useRef<ScrollView>(null);
   const [panelIndex, setPanelIndex] = useState(0);
 
-  function showNextPanel() {
-    const nextIndex = panelIndex + 1;
-    if (nextIndex === PANELS.length) {
-      onComplete();
-      return;
-    }
-    setPanelIndex(nextIndex);
-    pagerRef.current?.scrollTo({
-      x: nextIndex * width,
-      animated: !isMotionReduced,
-    });
+  function showPanel(index: number) {
+    setPanelIndex(index);
+    pagerRef.current?.scrollTo({x: index * width, animated: !isMotionReduced});
   }
+
+  function showNextPanel() {
+    if (panelIndex + 1 < PANELS.length) {
+      showPanel(panelIndex + 1);
+    } else {
+      onComplete();
+    }
+  }
+
+  useBackAction(panelIndex > 0 ? () => showPanel(panelIndex - 1) : null);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const offset = event.nativeEvent.contentOffset.x;

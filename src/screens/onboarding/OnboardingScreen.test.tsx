@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler, Dimensions, Platform} from 'react-native';
 
 import {selectIsOnboarded} from '../../../features/settings/localSlice';
 import {pressButton} from '../../../jest/pressButton';
@@ -42,6 +42,19 @@ describe('panels', () => {
 
     expect(getTitle()).toHaveTextContent(/No account/);
     expect(screen.getByRole('progressbar')).toHaveAccessibleName('Step 3 of 3');
+  });
+
+  test("Android's back action returns to the previous panel", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderOnboarding();
+    await pressButton('Continue');
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+    act(() => handleBackPress());
+    platform.restore();
+
+    expect(getTitle()).toHaveTextContent(/Be the first/);
   });
 
   test('the scroll animation does not revert Continue', async () => {

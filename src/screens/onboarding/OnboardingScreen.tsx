@@ -8,6 +8,7 @@ import {Text} from '../../components/Text';
 import type {RootScreenProps} from '../../navigation/types';
 import {Introduction} from './Introduction';
 import {PermissionStep} from './PermissionStep';
+import {useBackAction} from './useBackAction';
 
 const PERMISSION_NAMES = ['notifications', 'location'] as const;
 
@@ -15,6 +16,8 @@ function Permissions() {
   const dispatch = useAppDispatch();
   const [stepIndex, setStepIndex] = useState(0);
   const name = PERMISSION_NAMES[stepIndex];
+
+  useBackAction(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null);
 
   function completeStep() {
     if (stepIndex + 1 < PERMISSION_NAMES.length) {
