@@ -33,6 +33,7 @@ class Settings(DatabaseSettings):
     max_failed_authentications_per_hour: int = Field(default=30, ge=1)
     max_new_sync_sets_per_hour: int = Field(default=60, ge=1)
     max_searches_per_minute: int = Field(default=60, ge=1)
+    max_new_areas_per_hour: int = Field(default=120, ge=1)
     max_area_moves_per_hour: int = Field(default=120, ge=1)
     max_test_pushes_per_hour: int = Field(default=20, ge=1)
 

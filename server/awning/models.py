@@ -2,8 +2,8 @@
 
 import awning.alerts.models
 import awning.areas.models
-import awning.health.models
 import awning.geocoding.models
+import awning.health.models
 import awning.openings.models
 import awning.places.models
 import awning.plans.models

@@ -42,6 +42,7 @@ def build_dev_settings(database_url: str, server_url: str, map_settings: MapSett
         "max_failed_authentications_per_hour": RAISED_RATE_LIMIT,
         "max_new_sync_sets_per_hour": RAISED_RATE_LIMIT,
         "max_searches_per_minute": RAISED_RATE_LIMIT,
+        "max_new_areas_per_hour": RAISED_RATE_LIMIT,
         "max_area_moves_per_hour": RAISED_RATE_LIMIT,
         "max_test_pushes_per_hour": RAISED_RATE_LIMIT,
     }

@@ -12,7 +12,7 @@ from awning.config import Settings
 from awning.errors import ApiError, ErrorCode
 from awning.openings.models import Opening
 from awning.plans.service import apply_area_limit
-from awning.rate_limits.limits import build_area_move_limit
+from awning.rate_limits.limits import build_area_move_limit, build_new_area_limit
 from awning.rate_limits.service import Usage, get_usage, record_usage
 from awning.upsert import upsert_instances
 from awning.watch.coverage import update_coverage
@@ -26,13 +26,17 @@ class AreaEditor:
     The caller holds the sync set's row lock, and calls `save` after the last write.
     """
 
-    def __init__(self, sync_set_id: str, areas: Collection[Area], move_usage: Usage) -> None:
+    def __init__(
+        self, sync_set_id: str, areas: Collection[Area], creation_usage: Usage, move_usage: Usage
+    ) -> None:
         self._sync_set_id = sync_set_id
         self._areas = {area.id: area for area in areas if area.sync_set_id == sync_set_id}
         self._foreign_ids = {area.id for area in areas} - self._areas.keys()
         self._initial_active_count = sum(
             area.deleted_at is None and not area.paused for area in self._areas.values()
         )
+        self._creation_usage = creation_usage
+        self._creation_count = 0
         self._move_usage = move_usage
         self._move_count = 0
         self._changed_ids: set[str] = set()
@@ -49,6 +53,9 @@ class AreaEditor:
         if area_id in self._foreign_ids:
             raise ApiError(422, ErrorCode.INVALID_REQUEST, f"areaId={area_id} is not available")
         self._check_area_count(area_id)
+        if self._creation_count >= self._creation_usage.remaining_count:
+            raise self._creation_usage.build_error()
+        self._creation_count += 1
         area = Area(id=area_id, sync_set_id=self._sync_set_id, created_at=updated_at, paused=False)
         self._areas[area_id] = area
         self._assign_fields(area, fields, updated_at)
@@ -86,6 +93,8 @@ class AreaEditor:
         await upsert_instances(session, [self._areas[area_id] for area_id in self._changed_ids])
         if self._deleted_ids:
             await session.execute(delete(Opening).where(Opening.area_id.in_(self._deleted_ids)))
+        if self._creation_count:
+            await record_usage(session, self._creation_usage.limit, now, self._creation_count)
         if self._move_count:
             await record_usage(session, self._move_usage.limit, now, self._move_count)
         await apply_area_limit(session, [self._sync_set_id], now)
@@ -126,5 +135,6 @@ async def load_area_editor(
     is_undeleted = and_(Area.sync_set_id == sync_set_id, Area.deleted_at.is_(None))
     query = select(Area.__table__).where(or_(is_undeleted, Area.id.in_(area_ids)))
     areas = [Area(**row) for row in (await session.execute(query)).mappings()]
+    creation_usage = await get_usage(session, build_new_area_limit(settings, sync_set_id), now)
     move_usage = await get_usage(session, build_area_move_limit(settings, sync_set_id), now)
-    return AreaEditor(sync_set_id, areas, move_usage)
+    return AreaEditor(sync_set_id, areas, creation_usage, move_usage)

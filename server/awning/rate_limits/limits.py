@@ -47,6 +47,11 @@ def build_public_nominatim_limit(settings: Settings) -> RateLimit:
     return RateLimit(settings, "Nominatim requests per second", "", 1, timedelta(seconds=1.1))
 
 
+def build_new_area_limit(settings: Settings, sync_set_id: str) -> RateLimit:
+    max_count = settings.max_new_areas_per_hour
+    return RateLimit(settings, "new areas per hour", sync_set_id, max_count, HOUR)
+
+
 def build_area_move_limit(settings: Settings, sync_set_id: str) -> RateLimit:
     max_count = settings.max_area_moves_per_hour
     return RateLimit(settings, "area moves per hour", sync_set_id, max_count, HOUR)

@@ -10,6 +10,7 @@ from awning.main import create_app
 from awning.rate_limits.limits import get_client_address
 from tests.api_helpers import (
     build_create_area,
+    build_delete_area,
     build_update_area,
     delete_device,
     get_error,
@@ -142,6 +143,16 @@ async def test_121st_area_move_is_rejected_until_the_hour_ends(client, clock, me
     assert get_rejection_codes(response) == ["rate_limited"]
     assert response["state"]["areas"][0]["lat"] == 11.9
     assert retry_response["state"]["areas"][0]["lat"] == 12
+
+
+async def test_deleting_an_area_does_not_refund_the_limit_of_new_areas(client, settings, member):
+    settings.max_new_areas_per_hour = 1
+    area_id = generate()
+    await sync_member(client, member, build_create_area(area_id), build_delete_area(area_id))
+
+    response = await sync_member(client, member, build_create_area(generate()))
+
+    assert get_rejection_codes(response) == ["rate_limited"]
 
 
 async def test_rename_is_not_a_move(client, settings, member):
