@@ -1,11 +1,12 @@
 """Turns due alerts into pushes, which are committed before anything is sent."""
 
+import asyncio
 from collections.abc import Collection, Sequence
 from datetime import date, datetime
 from typing import Any
 
 from nanoid import generate
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from awning.alerts.models import (
@@ -31,15 +32,29 @@ from awning.wakeups import WakeableJob, wake_job
 
 # A batch holds at most this many sync sets, which bounds its memory and its lock time.
 CLAIM_SIZE = 500
+LOCKED_SET_ATTEMPT_COUNT = 40
+LOCKED_SET_RETRY_SECONDS = 0.05
 
 
 async def create_pushes(context: Context) -> None:
+    """Resolve every due alert, and retry briefly for the sync sets that are locked.
+
+    A running app syncs as soon as its feed changes, so its set is often locked at this moment.
+    """
+    for _ in range(LOCKED_SET_ATTEMPT_COUNT):
+        if not await resolve_unlocked_sets(context):
+            return
+        await asyncio.sleep(LOCKED_SET_RETRY_SECONDS)
+
+
+async def resolve_unlocked_sets(context: Context) -> bool:
+    """Return whether due alerts remain, because their sync sets are locked."""
     while True:
         now = context.services.clock.now()
         async with context.session_factory.begin() as session:
             sync_set_ids = await claim_sync_sets(session, now)
             if not sync_set_ids:
-                return
+                return bool(await session.scalar(select(exists().where(Alert.due_at <= now))))
             await resolve_due_alerts(session, sync_set_ids, now)
 
 

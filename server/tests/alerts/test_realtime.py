@@ -7,6 +7,7 @@ from awning.alerts.outbox import AlertRequest, enqueue_alerts
 from awning.alerts.pushes import create_pushes
 from awning.openings.models import OpeningState, PlaceFlag
 from awning.places.models import Place, PlaceEvent
+from awning.sync_sets.models import SyncSet
 from tests.alerts.scenario import PUSH_TOKEN, create_scenario
 from tests.factories import create_area, create_device
 from tests.place_factories import create_event, create_opening
@@ -20,6 +21,17 @@ async def test_opening_gives_one_push_that_opens_the_place(scenario):
     assert (payload.title, payload.body) == ("Now open: Kiln", "Cafe · 240 m from Home")
     assert (payload.kind, payload.event_id) == (PushKind.OPENING, opening.event_id)
     assert not payload.is_silent
+
+
+async def test_push_follows_a_sync_that_locks_the_set(scenario, context):
+    await scenario.announce("Kiln")
+
+    async with context.session_factory.begin() as sync_session:
+        await sync_session.get(SyncSet, scenario.sync_set.id, with_for_update={"key_share": True})
+        job_task = asyncio.create_task(scenario.collect_titles())
+        await asyncio.wait([job_task], timeout=0.3)
+
+    assert await job_task == ["Now open: Kiln"]
 
 
 async def test_alert_that_was_sent_is_not_enqueued_again(scenario):
